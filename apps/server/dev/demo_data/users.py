@@ -1,0 +1,18 @@
+from trotback.accounts.models import User
+from trotback.auth.passwords import hash_password
+from trotback.database import db
+
+DEMO_NAMES_BY_EMAIL = {"alex@example.com": "Alex", "priya@example.com": "Priya"}
+DEMO_PASSWORD = "walkies-at-noon"
+
+
+def create_demo_users() -> dict[str, User]:
+    """Return the users by display name."""
+    password_hash = hash_password(DEMO_PASSWORD)
+    users = {
+        name: User(email=email, display_name=name, password_hash=password_hash)
+        for email, name in DEMO_NAMES_BY_EMAIL.items()
+    }
+    db.session.add_all(users.values())
+    db.session.flush()
+    return users

@@ -1,0 +1,17 @@
+"""gunicorn settings. Override them with command-line options or GUNICORN_CMD_ARGS."""
+
+from gunicorn.workers.base import Worker
+
+bind = "127.0.0.1:8000"
+worker_class = "gevent"
+workers = 2
+# Each open app holds one WebSocket.
+worker_connections = 5000
+graceful_timeout = 10
+
+
+def post_worker_init(worker: Worker) -> None:
+    # Imported here because gevent must patch the standard library before psycopg loads.
+    from trotback.realtime.relay import start_event_relay
+
+    start_event_relay(worker.wsgi)

@@ -1,0 +1,73 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.factories.messages import build_message_body, contact_owner, get_first_thread_id
+from tests.factories.pets import create_pet
+from tests.factories.photos import create_cover_photo
+
+
+@pytest.fixture
+def pet(owner):
+    return create_pet(owner)
+
+
+def test_finder_message_appears_in_inbox_with_coordinates(client, owner_client, pet):
+    contact_owner(client, pet.tag.code, lat=53.8213, lng=-1.579)
+
+    message = owner_client.get("/inbox").json["items"][0]["lastMessage"]
+    assert (message["from"], message["lat"], message["lng"]) == ("finder", 53.8213, -1.579)
+
+
+def test_each_finder_token_has_one_thread(client, owner_client, pet):
+    for finder_token in ("a" * 43, "a" * 43, "b" * 43):
+        contact_owner(client, pet.tag.code, finder_token)
+
+    assert [item["unreadCount"] for item in owner_client.get("/inbox").json["items"]] == [1, 2]
+
+
+def test_replayed_message_is_stored_once(client, owner_client, pet):
+    message_id = str(uuid4())
+    contact_owner(client, pet.tag.code, id=message_id)
+
+    assert contact_owner(client, pet.tag.code, id=message_id).status_code == 201
+    assert owner_client.get("/inbox").json["items"][0]["unreadCount"] == 1
+
+
+@pytest.mark.parametrize("fields", [{"body": " "}, {"lat": 1}, {"lat": 91, "lng": 0}])
+def test_invalid_message_returns_422(client, pet, fields):
+    assert contact_owner(client, pet.tag.code, **fields).status_code == 422
+
+
+def test_mark_read_clears_unread_count(client, owner_client, pet):
+    contact_owner(client, pet.tag.code)
+
+    owner_client.post(f"/threads/{get_first_thread_id(owner_client)}/read")
+
+    assert owner_client.get("/inbox").json["items"][0]["unreadCount"] == 0
+
+
+def test_owner_reply_carries_only_pet_name(client, owner_client, pet):
+    thread_token = contact_owner(client, pet.tag.code).json["threadToken"]
+    body = build_message_body(senderName="Alex", lat=53.8, lng=-1.5)
+
+    owner_client.post(f"/threads/{get_first_thread_id(owner_client)}/messages", json=body)
+
+    reply = client.get(f"/finder-threads/{thread_token}").json["messages"][-1]
+    assert (reply["from"], reply["senderName"], reply["lat"]) == ("owner", "Biscuit", None)
+
+
+def test_thread_continues_without_photo_after_regenerating(client, owner_client, pet):
+    create_cover_photo(pet)
+    thread_token = contact_owner(client, pet.tag.code).json["threadToken"]
+
+    owner_client.post(f"/pets/{pet.id}/tags", json={"id": str(uuid4())})
+
+    thread = client.get(f"/finder-threads/{thread_token}").json
+    assert (thread["petName"], thread["photoPath"]) == ("Biscuit", None)
+
+
+def test_thread_token_with_wrong_signature_returns_404(client, pet):
+    thread_id, _ = contact_owner(client, pet.tag.code).json["threadToken"].split(".")
+
+    assert client.get(f"/finder-threads/{thread_id}.{'A' * 43}").status_code == 404

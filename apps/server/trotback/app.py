@@ -1,0 +1,57 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from flask_compress import Compress
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from trotback.auth.current_session import login_manager
+from trotback.blueprints import BLUEPRINTS
+from trotback.database import ENGINE_OPTIONS, db
+from trotback.dependencies import EXTENSION_NAME, Dependencies
+from trotback.error_handlers import register_error_handlers
+from trotback.logs import register_request_logging
+from trotback.notifications.mail_sender import MailSender
+from trotback.notifications.push_sender import PushSender
+from trotback.openapi import configure_openapi
+from trotback.photos.media_store import MediaStore
+from trotback.realtime.sockets import register_socket_server
+from trotback.settings import Settings
+from trotback.web.security_headers import add_security_headers
+from trotback.web.templating import configure_templates
+
+MAX_BODY_BYTES = 64 * 1024
+
+
+def create_app(
+    settings: Settings, mail_sender: MailSender, push_sender: PushSender, media_store: MediaStore
+) -> APIFlask:
+    app = APIFlask(
+        "trotback",
+        title="Trotback API",
+        version="1.0.0",
+        enable_openapi=False,
+        static_folder="web/static",
+        template_folder="web/templates",
+    )
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+    )
+    app.extensions[EXTENSION_NAME] = Dependencies(settings, mail_sender, push_sender, media_store)
+
+    db.init_app(app)
+    login_manager.init_app(app, add_context_processor=False)
+    Compress(app)
+    configure_openapi(app)
+    configure_templates(app)
+    register_request_logging(app)
+    register_error_handlers(app)
+    register_socket_server(app)
+    app.after_request(add_security_headers)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    return app

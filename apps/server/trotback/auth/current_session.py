@@ -1,0 +1,50 @@
+"""Typed access to the session that authenticates the current request."""
+
+from collections.abc import Callable
+from typing import Any, NoReturn, TypeVar, cast
+
+import flask_login
+from flask import Request
+
+from trotback.accounts.models import User
+from trotback.auth.errors import UnauthenticatedError
+from trotback.auth.models import UserSession
+from trotback.auth.sessions import find_session
+
+View = TypeVar("View", bound=Callable[..., Any])
+
+
+def load_request_session(request: Request) -> UserSession | None:
+    credentials = request.authorization
+    if credentials is None or credentials.type != "bearer" or not credentials.token:
+        return None
+    return find_session(credentials.token)
+
+
+def reject_unauthenticated_request() -> NoReturn:
+    raise UnauthenticatedError("Authorization header has no valid bearer token")
+
+
+login_manager = flask_login.LoginManager()
+login_manager.session_protection = None
+login_manager.request_loader(load_request_session)
+login_manager.unauthorized_handler(reject_unauthenticated_request)
+
+login_required: Callable[[View], View] = flask_login.login_required
+
+
+def get_current_session() -> UserSession:
+    return cast(UserSession, flask_login.current_user)
+
+
+def get_current_user() -> User:
+    return get_current_session().user
+
+
+def get_current_user_id() -> str:
+    return get_current_session().user_id
+
+
+def find_current_user_id() -> str | None:
+    """Return None for an anonymous caller, on a route where signing in is optional."""
+    return get_current_user_id() if flask_login.current_user.is_authenticated else None

@@ -1,0 +1,27 @@
+"""Every blueprint that the application serves."""
+
+from trotback.accounts import routes as account_routes
+from trotback.auth import routes as auth_routes
+from trotback.messaging import finder_routes, inbox_routes
+from trotback.notifications import routes as notification_routes
+from trotback.operations import routes as operations_routes
+from trotback.pets import routes as pet_routes
+from trotback.photos import routes as photo_routes
+from trotback.public_profiles import routes as public_profile_routes
+from trotback.tags import routes as tag_routes
+from trotback.web import conversation_routes, profile_routes
+
+BLUEPRINTS = [
+    account_routes.blueprint,
+    auth_routes.blueprint,
+    conversation_routes.blueprint,
+    finder_routes.blueprint,
+    inbox_routes.blueprint,
+    notification_routes.blueprint,
+    operations_routes.blueprint,
+    pet_routes.blueprint,
+    photo_routes.blueprint,
+    profile_routes.blueprint,
+    public_profile_routes.blueprint,
+    tag_routes.blueprint,
+]

@@ -1,0 +1,90 @@
+"""Finds threads and authorizes access to them."""
+
+from dataclasses import dataclass
+from hashlib import sha256
+from uuid import UUID
+
+from itsdangerous import BadSignature, Signer
+from sqlalchemy import select
+
+from trotback.database import acquire_transaction_lock, db
+from trotback.dependencies import get_settings
+from trotback.messaging.errors import ThreadNotFoundError
+from trotback.messaging.models import Thread
+from trotback.messaging.schemas import FinderThreadResponse
+from trotback.pets.models import Pet
+from trotback.public_profiles.codes import ActiveCode, find_active_code
+from trotback.public_profiles.service import build_photo_path
+from trotback.tokens import hash_token
+
+
+@dataclass(frozen=True)
+class Finder:
+    token: str
+    user_id: str | None = None
+
+    @property
+    def thread_key(self) -> dict[str, str]:
+        """The Thread column and value that identify this finder."""
+        if self.user_id:
+            return {"finder_user_id": self.user_id}
+        return {"finder_token_hash": hash_token(self.token)}
+
+
+def find_finder_thread(pet: Pet, finder: Finder) -> Thread | None:
+    return db.session.scalar(select(Thread).filter_by(pet_id=pet.id, **finder.thread_key))
+
+
+def open_thread(active_code: ActiveCode, finder: Finder) -> Thread:
+    """Return the finder's one thread about the pet, creating it if there is none."""
+    pet = active_code.pet
+    acquire_transaction_lock(f"threads:{pet.id}")
+    thread = find_finder_thread(pet, finder) or Thread(pet=pet, **finder.thread_key)
+    thread.public_code = active_code.code
+    thread.source = active_code.source
+    db.session.add(thread)
+    db.session.flush()
+    return thread
+
+
+def get_owned_thread(thread_id: UUID, *, owner_id: str) -> Thread:
+    thread = db.session.scalar(
+        select(Thread).join(Thread.pet).where(Thread.id == thread_id, Pet.owner_id == owner_id)
+    )
+    if thread is None:
+        raise ThreadNotFoundError(f"No thread with id={thread_id} and owner_id={owner_id}")
+    return thread
+
+
+def create_thread_signer() -> Signer:
+    return Signer(get_settings().secret_key.get_secret_value(), "thread", digest_method=sha256)
+
+
+def build_thread_token(thread: Thread) -> str:
+    return create_thread_signer().sign(thread.id.hex).decode()
+
+
+def get_thread_by_token(thread_token: str) -> Thread:
+    try:
+        thread_id = UUID(create_thread_signer().unsign(thread_token).decode())
+    except BadSignature as error:
+        raise ThreadNotFoundError("thread_token has an invalid signature") from error
+    thread = db.session.get(Thread, thread_id)
+    if thread is None:
+        raise ThreadNotFoundError(f"No thread with id={thread_id}")
+    return thread
+
+
+def build_finder_thread(thread: Thread) -> FinderThreadResponse:
+    active_code = find_active_code(thread.public_code)
+    thread_token = build_thread_token(thread)
+    return FinderThreadResponse(
+        id=thread.id,
+        thread_token=thread_token,
+        url=f"{get_settings().public_base_url}/conversations/{thread_token}",
+        source=thread.source,
+        pet_name=thread.pet.name,
+        species=thread.pet.species,
+        photo_path=build_photo_path(active_code) if active_code else None,
+        messages=thread.messages,
+    )

@@ -1,0 +1,15 @@
+from sqlalchemy import delete
+
+from trotback.auth.models import UserSession
+from trotback.database import acquire_transaction_lock, db
+from trotback.notifications.models import PushToken
+
+
+def register_push_token(token: str, session: UserSession) -> None:
+    """Make `token` the one push token of `session`."""
+    acquire_transaction_lock(token)
+    # Deleting another user's row also deletes the pushes queued for that user on this device.
+    belongs_to_other_user = (PushToken.token == token) & (PushToken.user_id != session.user_id)
+    is_replaced = (PushToken.session_id == session.id) & (PushToken.token != token)
+    db.session.execute(delete(PushToken).where(belongs_to_other_user | is_replaced))
+    db.session.merge(PushToken(token=token, user_id=session.user_id, session_id=session.id))

@@ -1,0 +1,69 @@
+"""Serves a photo at one of a few widths. Thumbnails are cached in the media store."""
+
+import logging
+from typing import Any
+
+from flask import Response, request
+
+from trotback.database import db
+from trotback.dependencies import get_dependencies
+from trotback.photos.errors import PhotoNotFoundError
+from trotback.photos.images import create_thumbnail
+from trotback.photos.media_store import MediaStore
+from trotback.photos.models import Photo
+from trotback.thread_pool import run_in_thread_pool
+
+logger = logging.getLogger(__name__)
+
+ORIGINAL_FILE_NAME = "original.jpg"
+THUMBNAIL_WIDTHS = (160, 320, 640, 1280)
+IMAGE_RESPONSE_DOCUMENTATION: dict[int | str, Any] = {
+    200: {"description": "The image", "content": {"image/jpeg": {}, "image/webp": {}}},
+    304: {"description": "The ETag matches"},
+}
+
+
+def read_original(media_store: MediaStore, storage_key: str) -> bytes:
+    content = media_store.read_file(storage_key, ORIGINAL_FILE_NAME)
+    if content is None:
+        raise PhotoNotFoundError(f"No {ORIGINAL_FILE_NAME} for storage_key={storage_key}")
+    return content
+
+
+def cache_thumbnail(media_store: MediaStore, storage_key: str, file_name: str, width: int) -> bytes:
+    thumbnail = create_thumbnail(read_original(media_store, storage_key), width)
+    try:
+        media_store.write_file(storage_key, file_name, thumbnail)
+    except OSError:
+        logger.exception("Cannot cache %s for storage_key=%s", file_name, storage_key)
+    # The worker may have deleted the photo's files while the thumbnail was being encoded.
+    if media_store.read_file(storage_key, ORIGINAL_FILE_NAME) is None:
+        media_store.delete_files(storage_key)
+    return thumbnail
+
+
+def read_thumbnail(media_store: MediaStore, storage_key: str, width: int) -> bytes:
+    file_name = f"{width}.webp"
+    return media_store.read_file(storage_key, file_name) or run_in_thread_pool(
+        lambda: cache_thumbnail(media_store, storage_key, file_name, width)
+    )
+
+
+def build_photo_response(photo: Photo, requested_width: int) -> Response:
+    """Answer with the image or 304. The caller has authorized access to `photo`."""
+    # Return the connection to the pool before waiting for the encoder.
+    db.session.close()
+    media_store = get_dependencies().media_store
+    width = next((width for width in THUMBNAIL_WIDTHS if width >= requested_width), None)
+    etag = f"{photo.storage_key}-{width or 'original'}"
+    if request.if_none_match.contains_weak(etag):
+        response = Response(status=304)
+    elif width is None:
+        response = Response(read_original(media_store, photo.storage_key), mimetype="image/jpeg")
+    else:
+        thumbnail = read_thumbnail(media_store, photo.storage_key, width)
+        response = Response(thumbnail, mimetype="image/webp")
+    response.set_etag(etag)
+    # Every use is revalidated, so that a revoked code stops serving the photo at once.
+    response.headers["Cache-Control"] = "private, no-cache"
+    return response

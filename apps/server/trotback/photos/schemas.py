@@ -1,0 +1,38 @@
+from datetime import datetime
+from uuid import UUID
+
+from apiflask.fields import UploadFile
+from pydantic import BaseModel, Field
+
+from trotback.photos.images import MAX_EDGE_PIXELS
+from trotback.photos.models import PhotoType
+from trotback.schemas import RequestSchema, ResponseSchema, Timestamp
+
+
+class PhotoUploadRequest(RequestSchema):
+    id: UUID
+    file: UploadFile
+    type: PhotoType = PhotoType.GALLERY
+    taken_at: Timestamp | None = None
+
+
+class PhotoSizeQuery(BaseModel):
+    w: int = Field(MAX_EDGE_PIXELS, ge=1, description="Rounded up to 160, 320, 640, 1280 or 2048.")
+
+
+class PhotoResponse(ResponseSchema):
+    id: UUID
+    pet_id: UUID
+    type: PhotoType
+    width: int
+    height: int
+    caption: str | None
+    album: str | None
+    sort_index: int
+    taken_at: datetime | None
+    uploaded_at: datetime
+    updated_at: datetime
+
+
+class PhotoListResponse(ResponseSchema):
+    items: list[PhotoResponse]

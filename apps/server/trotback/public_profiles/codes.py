@@ -1,0 +1,34 @@
+"""Resolves the code in a public link."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import select
+
+from trotback.database import db
+from trotback.messaging.models import ThreadSource
+from trotback.pets.models import Pet
+from trotback.public_profiles.errors import InactiveCodeError
+from trotback.tags.codes import parse_tag_code
+from trotback.tags.models import QrTag
+
+
+@dataclass(frozen=True)
+class ActiveCode:
+    code: str
+    source: ThreadSource
+    pet: Pet
+
+
+def find_active_code(text: str) -> ActiveCode | None:
+    code = parse_tag_code(text)
+    if code is None:
+        return None
+    pet = db.session.scalar(select(Pet).join(Pet.tag).where(QrTag.code == code))
+    return ActiveCode(code, ThreadSource.TAG, pet) if pet else None
+
+
+def get_active_code(text: str) -> ActiveCode:
+    active_code = find_active_code(text)
+    if active_code is None:
+        raise InactiveCodeError("code is malformed, unknown or inactive")
+    return active_code

@@ -1,0 +1,85 @@
+input,
+textarea,
+select,
+button {
+  background: var(--surface);
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  color: inherit;
+  font: inherit;
+  min-width: 0;
+  padding: 12px 14px;
+}
+textarea {
+  resize: vertical;
+}
+::placeholder {
+  color: var(--text-secondary);
+  opacity: 1;
+}
+[aria-invalid] {
+  border-color: var(--error);
+}
+button {
+  cursor: pointer;
+  font-weight: 600;
+}
+button:active {
+  transform: scale(0.97);
+}
+.button {
+  align-items: center;
+  background: var(--brand);
+  border: 0;
+  color: var(--on-brand);
+  display: flex;
+  gap: 8px;
+  justify-content: center;
+  min-height: 52px;
+}
+.field-error {
+  color: var(--error);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.field-pair,
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.field-pair input {
+  flex: 1 1 8.5rem;
+}
+.chips button {
+  border-color: var(--outline-variant);
+  border-radius: 22px;
+  font-size: 0.875rem;
+}
+.chips [aria-pressed='true'] {
+  background: var(--primary-container);
+  border-color: var(--primary);
+  color: var(--primary);
+}
+.switch-row {
+  align-items: center;
+  display: flex;
+  gap: 12px;
+  min-height: 44px;
+}
+.switch-row span {
+  flex: 1;
+}
+[role='switch'] {
+  appearance: none;
+  background: radial-gradient(circle, #fff 11px, #fff0 12px) left / 28px no-repeat var(--outline);
+  border: 0;
+  border-radius: 14px;
+  height: 28px;
+  transition: background-position 150ms;
+  width: 48px;
+}
+[role='switch']:checked {
+  background-color: var(--brand);
+  background-position: right;
+}

@@ -1,0 +1,35 @@
+.cover {
+  background: linear-gradient(135deg, var(--primary-container), var(--surface-variant));
+  display: grid;
+  height: min(62vw, 320px);
+  object-fit: cover;
+  object-position: center 30%;
+  width: 100%;
+}
+.cover-placeholder {
+  color: var(--primary);
+  height: 160px;
+  place-items: center;
+}
+.cover-placeholder svg {
+  height: 72px;
+  stroke-width: 1.5;
+  width: 72px;
+}
+.details {
+  padding: 0;
+}
+.details div {
+  align-items: baseline;
+  display: flex;
+  gap: 12px;
+  padding: 12px 14px;
+}
+.details div + div {
+  border-top: 1px solid var(--outline-variant);
+}
+.details dt {
+  color: var(--text-secondary);
+  flex: 0 0 6rem;
+  font-size: 0.875rem;
+}

@@ -1,0 +1,44 @@
+"""The page that a QR code opens."""
+
+from flask import Blueprint, Response, make_response, render_template
+from flask.typing import ResponseReturnValue
+
+from trotback.messaging.threads import Finder, build_thread_token, find_finder_thread, open_thread
+from trotback.public_profiles.codes import ActiveCode, get_active_code
+from trotback.public_profiles.service import build_public_profile
+from trotback.tokens import generate_token
+from trotback.web.finder_cookie import find_finder_token, set_finder_cookie
+from trotback.web.message_form import MessageForm, submit_message_form
+
+blueprint = Blueprint("profile_pages", __name__)
+
+
+def render_profile_page(active_code: ActiveCode, finder: Finder, form: MessageForm) -> Response:
+    is_returning_finder = find_finder_token() is not None
+    thread = find_finder_thread(active_code.pet, finder) if is_returning_finder else None
+    html = render_template(
+        "profile.html",
+        profile=build_public_profile(active_code),
+        finder_token=finder.token,
+        thread_token=build_thread_token(thread) if thread else None,
+        form=form,
+    )
+    return make_response(html, form.status_code, form.headers)
+
+
+@blueprint.get("/t/<path:code>")
+def show_profile(code: str) -> Response:
+    finder = Finder(find_finder_token() or generate_token())
+    response = render_profile_page(get_active_code(code.rstrip("/")), finder, MessageForm())
+    set_finder_cookie(response, finder.token)
+    return response
+
+
+@blueprint.post("/t/<path:code>")
+def contact_owner(code: str) -> ResponseReturnValue:
+    active_code = get_active_code(code)
+    finder = Finder(find_finder_token() or generate_token())
+    result = submit_message_form(lambda: open_thread(active_code, finder))
+    if isinstance(result, MessageForm):
+        return render_profile_page(active_code, finder, result)
+    return result

@@ -1,0 +1,29 @@
+import secrets
+
+from flask import Response, g
+
+DEFAULT_HEADERS = {
+    "Cache-Control": "no-store",
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+    "X-Robots-Tag": "noindex, nofollow",
+}
+CONTENT_SECURITY_POLICY = (
+    "default-src 'none'; img-src 'self'; connect-src 'self'; form-action 'self'; "
+    "style-src 'nonce-{nonce}'; script-src 'nonce-{nonce}'; base-uri 'none'; "
+    "frame-ancestors 'none'"
+)
+
+
+def get_csp_nonce() -> str:
+    nonce: str = g.setdefault("csp_nonce", secrets.token_urlsafe(16))
+    return nonce
+
+
+def add_security_headers(response: Response) -> Response:
+    for name, value in DEFAULT_HEADERS.items():
+        response.headers.setdefault(name, value)
+    if response.mimetype == "text/html":
+        policy = CONTENT_SECURITY_POLICY.format(nonce=get_csp_nonce())
+        response.headers["Content-Security-Policy"] = policy
+    return response
