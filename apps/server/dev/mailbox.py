@@ -46,7 +46,7 @@ def create_mailbox_blueprint(mailbox: Mailbox) -> Blueprint:
         # The server listens on the LAN, and the entries hold sign-in codes.
         if request.remote_addr != "127.0.0.1":
             abort(404)
-        if request.accept_mimetypes.best == "text/html":
+        if "text/html" in request.accept_mimetypes.values():
             return render_template("mailbox.html", entries=mailbox.list_entries())
         return mailbox.list_entries()
 

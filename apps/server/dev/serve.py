@@ -2,19 +2,30 @@
 
 import argparse
 import os
+import shutil
 import signal
 import subprocess
 import sys
-from contextlib import ExitStack, suppress
-from tempfile import TemporaryDirectory
+from contextlib import ExitStack
 
 from dev.databases import create_temporary_database
-from dev.settings import DevSettings
+from dev.settings import SERVER_DIRECTORY, DevSettings
+
+STOP_SIGNALS = (signal.SIGHUP, signal.SIGINT, signal.SIGTERM)
+
+
+def exit_once(*_: object) -> None:
+    """Exit, and ignore later signals so that the clean-up finishes."""
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    sys.exit()
 
 
 def start_module(stack: ExitStack, *arguments: str) -> subprocess.Popen[bytes]:
-    process = stack.enter_context(subprocess.Popen([sys.executable, "-m", *arguments]))
-    stack.callback(process.send_signal, signal.SIGINT)
+    """Start a process in its own session, so that it gets one SIGTERM instead of Ctrl-C."""
+    command = [sys.executable, "-m", *arguments]
+    process = stack.enter_context(subprocess.Popen(command, start_new_session=True))
+    stack.callback(process.terminate)
     return process
 
 
@@ -27,12 +38,16 @@ def main() -> None:
     )
     is_temporary = parser.parse_args().temporary
     port = DevSettings().port
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, exit_once)
 
-    with ExitStack() as stack, suppress(KeyboardInterrupt):
+    with ExitStack() as stack:
         if is_temporary:
             os.environ["DATABASE_URL"] = stack.enter_context(create_temporary_database())
-            os.environ["DATA_DIRECTORY"] = stack.enter_context(TemporaryDirectory())
+            data_directory = SERVER_DIRECTORY / "var" / f"temporary-{port}"
+            stack.callback(shutil.rmtree, data_directory, ignore_errors=True)
+            os.environ["DATA_DIRECTORY"] = str(data_directory)
+            os.environ["MEDIA_DIRECTORY"] = str(data_directory / "media")
             os.environ["PUBLIC_BASE_URL"] = f"http://localhost:{port}"
             options = [f"--bind=127.0.0.1:{port}"]
         else:
@@ -40,7 +55,7 @@ def main() -> None:
         if exit_code := start_module(stack, "dev.prepare").wait():
             sys.exit(exit_code)
         start_module(stack, "dev.worker")
-        options += ["--log-level=warning", "--graceful-timeout=1"]
+        options += ["--log-level=error", "--graceful-timeout=1"]
         sys.exit(start_module(stack, "gunicorn", *options, "dev.wsgi:app").wait())
 
 

@@ -4,12 +4,13 @@ import logging
 from typing import Any, cast
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, g, jsonify, make_response, render_template, request
+from flask import Response, current_app, g, jsonify, make_response, render_template, request
 from pydantic.alias_generators import to_snake
 from sqlalchemy import exc as sqlalchemy_errors
 from werkzeug.exceptions import HTTPException
 
 from trotback.errors import ApiError
+from trotback.routing import JsonBlueprint
 from trotback.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
@@ -23,9 +24,15 @@ HTTP_ERRORS = {
 }
 
 
+def is_page_request() -> bool:
+    if request.blueprint is None:
+        return "text/html" in request.accept_mimetypes.values()
+    return not isinstance(current_app.blueprints[request.blueprint], JsonBlueprint)
+
+
 def build_error_response(status_code: int, body: ErrorResponse) -> Response:
     g.error_code = body.code
-    if request.accept_mimetypes.best == "text/html":
+    if is_page_request():
         return make_response(render_template("error.html", message=body.message), status_code)
     return make_response(jsonify(body.model_dump(exclude_none=True)), status_code)
 

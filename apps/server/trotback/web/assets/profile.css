@@ -30,6 +30,6 @@
 }
 .details dt {
   color: var(--text-secondary);
-  flex: 0 0 6rem;
+  flex: 0 0 6.5rem;
   font-size: 0.875rem;
 }
