@@ -1,0 +1,30 @@
+import type { ImageSource } from 'expo-image'
+import { useMemo } from 'react'
+
+import { useServices } from '@/providers/ServicesProvider'
+import { useSession } from '@/providers/SessionProvider'
+
+import { useOutboxState } from './use-outbox'
+
+export type PhotoWidth = 160 | 320 | 640 | 1280 | 2048
+
+/** Returns the local file of a queued photo, or the server's thumbnail of an uploaded one. */
+export function usePhotoSource(photoId: string | null, width: PhotoWidth): ImageSource | null {
+  const { http, photoFiles } = useServices()
+  const { api, userId } = useSession()
+  const isQueued = useOutboxState(({ entries }) =>
+    entries.some(
+      ({ operation }) => operation.type === 'uploadPhoto' && operation.photoId === photoId
+    )
+  )
+
+  return useMemo(() => {
+    if (!photoId) return null
+    if (isQueued) return { uri: photoFiles.getPhotoUri(userId, photoId) }
+    return {
+      uri: `${http.baseUrl}/photos/${photoId}?w=${width}`,
+      headers: api.authHeaders,
+      cacheKey: `${photoId}-${width}`,
+    }
+  }, [api, http, isQueued, photoFiles, photoId, userId, width])
+}

@@ -1,0 +1,16 @@
+export const inboxText = {
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'When someone scans a tag or spots your pet, their message arrives here.',
+  emptyAction: 'Go to My Pets',
+  finder: 'Finder',
+  threadTitle: (finderName: string) => `${finderName} · scanned the tag`,
+  threadSubtitle: (petName: string) => `Scanned ${petName}’s tag`,
+  ownMessage: (body: string) => `You: ${body}`,
+  now: 'Now',
+  minutes: (count: number) => `${count} min`,
+  hours: (count: number) => `${count} h`,
+  conversation: 'Conversation',
+  sentAs: (petName: string) => `Sent as ${petName}`,
+  replyPlaceholder: 'Write a reply',
+  send: 'Send',
+} as const

@@ -1,0 +1,9 @@
+export const photoText = {
+  origins: { camera: 'Take a photo', library: 'Choose from library' },
+  permissionDenied: {
+    camera:
+      'Trotback needs the camera to take a photo. Allow it in Settings, or choose one from your library.',
+    library:
+      'Trotback needs access to your photos to add one. Allow it in Settings, or take a new photo.',
+  },
+} as const

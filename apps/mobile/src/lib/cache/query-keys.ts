@@ -1,0 +1,16 @@
+export const queryKeys = {
+  account: ['account'],
+  pets: ['pets'],
+  /** The prefix of everything that is cached for one pet. */
+  petData: (petId: string) => ['pet', petId],
+  photos: (petId: string) => ['pet', petId, 'photos'],
+  /** The prefix of the inbox and every thread. */
+  messaging: ['messaging'],
+  inbox: ['messaging', 'inbox'],
+  thread: (threadId: string) => ['messaging', 'thread', threadId],
+  pushPermission: ['push-permission'],
+  pushRegistration: ['push-registration'],
+} as const
+
+/** Queries whose key starts with one of these stay readable offline and after a restart. */
+export const PERSISTED_KEY_ROOTS: readonly unknown[] = ['account', 'pets', 'pet', 'messaging']

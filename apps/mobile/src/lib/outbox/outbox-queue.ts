@@ -1,0 +1,72 @@
+import { createStore } from 'zustand/vanilla'
+
+import type { UserStorage } from '@/lib/user-storage'
+
+import type { Operation } from './operations'
+import type { OutboxEntry } from './types'
+
+const KEY_PREFIX = 'outbox:'
+
+export interface OutboxState {
+  entries: OutboxEntry[]
+  /** The entry that is being uploaded, and the fraction of it that is sent. */
+  progress: { sequence: number; fraction: number } | null
+}
+
+function getStorageKey({ sequence }: OutboxEntry): string {
+  return `${KEY_PREFIX}${sequence}`
+}
+
+/** The durable list of entries. Each change is stored before the state shows it. */
+export class OutboxQueue {
+  readonly store = createStore<OutboxState>(() => ({ entries: [], progress: null }))
+  private lastSequence = 0
+
+  constructor(private readonly storage: UserStorage) {}
+
+  get entries(): OutboxEntry[] {
+    return this.store.getState().entries
+  }
+
+  async restoreEntries(): Promise<void> {
+    const entries = await this.storage.listValues<OutboxEntry>(KEY_PREFIX)
+    entries.sort((first, second) => first.sequence - second.sequence)
+    this.lastSequence = entries.at(-1)?.sequence ?? 0
+    this.store.setState({ entries })
+  }
+
+  async appendOperations(operations: Operation[]): Promise<void> {
+    const newEntries = operations.map(operation => ({ sequence: ++this.lastSequence, operation }))
+    await this.storeEntries(newEntries)
+    this.store.setState({ entries: [...this.entries, ...newEntries] })
+  }
+
+  async removeEntries(removedEntries: OutboxEntry[]): Promise<void> {
+    if (removedEntries.length === 0) return
+    await this.storage.removeValues(removedEntries.map(getStorageKey))
+    const sequences = new Set(removedEntries.map(({ sequence }) => sequence))
+    this.store.setState({ entries: this.entries.filter(entry => !sequences.has(entry.sequence)) })
+  }
+
+  async rejectEntry({ sequence, operation }: OutboxEntry, rejection: string): Promise<void> {
+    const rejectedEntry = { sequence, operation, rejection }
+    await this.storeEntries([rejectedEntry])
+    this.replaceEntry(rejectedEntry)
+  }
+
+  setFailure(entry: OutboxEntry, failure: OutboxEntry['failure']): void {
+    this.replaceEntry({ ...entry, failure })
+  }
+
+  private replaceEntry(newEntry: OutboxEntry): void {
+    this.store.setState({
+      entries: this.entries.map(entry => (entry.sequence === newEntry.sequence ? newEntry : entry)),
+    })
+  }
+
+  private storeEntries(entries: OutboxEntry[]): Promise<void> {
+    return this.storage.setValues(
+      Object.fromEntries(entries.map(entry => [getStorageKey(entry), entry]))
+    )
+  }
+}

@@ -1,0 +1,66 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Portal } from 'react-native-paper'
+
+import { useIsModalOpen } from '@/hooks/use-modal-behavior'
+import { useSessionState } from '@/providers/SessionProvider'
+import { PetDetailScreen } from '@/screens/PetDetailScreen'
+import { PetFormScreen } from '@/screens/PetFormScreen'
+import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
+import { SignInScreen } from '@/screens/SignInScreen'
+import { ThreadScreen } from '@/screens/ThreadScreen'
+import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen'
+import { WelcomeScreen } from '@/screens/WelcomeScreen'
+import { layout, useAppTheme } from '@/theme'
+
+import { TabNavigator } from './TabNavigator'
+import type { StackParamList } from './types'
+
+const Stack = createNativeStackNavigator<StackParamList>()
+
+function useNavigationTheme(): Theme {
+  const { dark, colors } = useAppTheme()
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, dark]
+  )
+}
+
+export function RootNavigator(): ReactNode {
+  const { session } = useSessionState()
+  const theme = useNavigationTheme()
+  const isModalOpen = useIsModalOpen()
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {/* Sheets render here, inside the session's and the navigation's contexts. */}
+      <Portal.Host>
+        <View aria-hidden={isModalOpen} collapsable={false} style={layout.fill}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {session ? (
+              <>
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="PetForm" component={PetFormScreen} />
+                <Stack.Screen name="PetDetail" component={PetDetailScreen} />
+                <Stack.Screen name="Thread" component={ThreadScreen} />
+              </>
+            ) : (
+              <>
+                <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="RequestCode" component={RequestCodeScreen} />
+                <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </View>
+      </Portal.Host>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ReactNode } from 'react'
+
+import { useLiveUpdates } from '@/hooks/use-live-updates'
+import { usePushRegistration } from '@/hooks/use-push'
+import { AccountScreen } from '@/screens/AccountScreen'
+import { InboxScreen } from '@/screens/InboxScreen'
+import { MyPetsScreen } from '@/screens/MyPetsScreen'
+
+import { TabBar } from './TabBar'
+import type { TabParamList } from './types'
+import { useNotificationTaps } from './use-notification-taps'
+
+const Tabs = createBottomTabNavigator<TabParamList>()
+
+/** Mounted for the whole session, so it also runs the session's subscriptions. */
+export function TabNavigator(): ReactNode {
+  useLiveUpdates()
+  usePushRegistration()
+  useNotificationTaps()
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="MyPets" component={MyPetsScreen} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  )
+}

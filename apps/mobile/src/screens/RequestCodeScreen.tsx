@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import type { ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { z } from 'zod'
+
+import { EmailField, PasswordField } from '@/components/auth/AuthFields'
+import { AuthLayout } from '@/components/auth/AuthLayout'
+import { Button, FormError } from '@/components/ui'
+import { useRequestCode } from '@/hooks/api/use-auth'
+import { useFormSubmit } from '@/hooks/use-form-submit'
+import { authText } from '@/i18n/auth'
+import { emailSchema, newPasswordSchema } from '@/lib/auth-forms'
+import type { ScreenProps } from '@/navigation/types'
+
+export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCode'>): ReactNode {
+  const { purpose } = route.params
+  const hasPassword = purpose !== 'signIn'
+  const requestCode = useRequestCode()
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ email: emailSchema, password: hasPassword ? newPasswordSchema : z.string() })
+    ),
+    defaultValues: { email: route.params.email ?? '', password: '' },
+  })
+  const { submitForm, isSubmitting, formError } = useFormSubmit(
+    form,
+    async ({ email, password }) => {
+      await requestCode.mutateAsync({ email })
+      navigation.navigate('VerifyCode', { email, password: hasPassword ? password : undefined })
+    }
+  )
+
+  return (
+    <AuthLayout {...authText.codeRequest[purpose]}>
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType={hasPassword ? 'next' : 'send'}
+        onSubmitEditing={hasPassword ? () => form.setFocus('password') : submitForm}
+      />
+      {hasPassword && (
+        <PasswordField
+          isNew
+          control={form.control}
+          name="password"
+          label={purpose === 'signUp' ? authText.password : authText.newPassword}
+          onSubmitEditing={submitForm}
+        />
+      )}
+      <FormError message={formError} />
+      <Button label={authText.sendCode} isLoading={isSubmitting} onPress={submitForm} />
+      {purpose === 'signUp' && (
+        <Button
+          isCompact
+          variant="text"
+          label={authText.skipPassword}
+          onPress={() => navigation.setParams({ purpose: 'signIn' })}
+        />
+      )}
+    </AuthLayout>
+  )
+}

@@ -1,0 +1,69 @@
+import Info from 'lucide-react-native/icons/info'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration'
+import { Button, IconDisc, Notice, Screen, Text } from '@/components/ui'
+import { authText } from '@/i18n/auth'
+import { commonText } from '@/i18n/common'
+import type { ScreenProps } from '@/navigation/types'
+import { useSessionState } from '@/providers/SessionProvider'
+import { layout, spacing } from '@/theme'
+
+const BENEFITS = [
+  { icon: QrCode, text: authText.benefits.tag },
+  { icon: ShieldCheck, text: authText.benefits.privacy },
+  { icon: Megaphone, text: authText.benefits.neighbours },
+]
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { status } = useSessionState()
+  const insets = useSafeAreaInsets()
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <WelcomeIllustration />
+        <View>
+          <Text role="heading" variant="display" align="center">
+            {commonText.appName}
+          </Text>
+          <Text color="onSurfaceVariant" align="center">
+            {authText.tagline}
+          </Text>
+        </View>
+        <View style={layout.stack}>
+          {BENEFITS.map(({ icon, text }) => (
+            <View key={text} style={layout.row}>
+              <IconDisc icon={icon} size={32} />
+              <Text style={layout.fill}>{text}</Text>
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <View style={[layout.stack, styles.actions, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {status === 'expired' && (
+          <Notice icon={Info} tone="warning" message={authText.sessionExpired} />
+        )}
+        <Button
+          label={authText.createAccount}
+          onPress={() => navigation.navigate('RequestCode', { purpose: 'signUp' })}
+        />
+        <Button
+          isCompact
+          variant="outlined"
+          label={authText.signIn}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+})

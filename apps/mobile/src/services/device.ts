@@ -1,0 +1,18 @@
+export type HapticEffect = 'selection' | 'light' | 'medium' | 'success' | 'error'
+
+export interface HapticsService {
+  playEffect: (effect: HapticEffect) => void
+}
+
+export interface LinkService {
+  openInBrowser: (url: string) => Promise<void>
+  /** Hands `url` (tel:, mailto:, a maps link) to another app. Rejects if none handles it. */
+  openExternalUrl: (url: string) => Promise<void>
+  openSettings: () => Promise<void>
+}
+
+export interface SharingService {
+  copyText: (text: string) => Promise<void>
+  shareText: (text: string) => Promise<void>
+  shareJsonFile: (fileName: string, content: string) => Promise<void>
+}

@@ -1,0 +1,36 @@
+import type { Services } from '@/services'
+
+import { getApiBaseUrl } from './api-base-url'
+import { datePicker } from './date-picker'
+import { haptics } from './haptics'
+import { sendRequest } from './http'
+import { links } from './links'
+import { location } from './location'
+import { createNetworkService } from './network'
+import { photoFiles } from './photo-files'
+import { photoPicker } from './photo-picker'
+import { createPushService } from './push'
+import { createRealtimeService } from './realtime'
+import { secureStorage } from './secure-storage'
+import { sharing } from './sharing'
+import { storage } from './storage'
+import { uploadFile } from './upload'
+
+export function createNativeServices(): Services {
+  const baseUrl = getApiBaseUrl()
+  return {
+    datePicker,
+    haptics,
+    http: { baseUrl, sendRequest, uploadFile },
+    links,
+    location,
+    network: createNetworkService(baseUrl),
+    photoFiles,
+    photoPicker,
+    push: createPushService(),
+    realtime: createRealtimeService(baseUrl),
+    secureStorage,
+    sharing,
+    storage,
+  }
+}

@@ -1,0 +1,33 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { Image } from 'expo-image'
+
+import type { PhotoFileService } from '@/services/photos'
+
+import { resizePhoto } from './resize-photo'
+
+// Paths are derived on each use, because iOS moves the app's container on upgrade.
+function getUserDirectory(userId: string): Directory {
+  return new Directory(Paths.document, 'pending-photos-v1', userId)
+}
+
+function getPhotoFile(userId: string, photoId: string): File {
+  return new File(getUserDirectory(userId), `${photoId}.jpg`)
+}
+
+export const photoFiles: PhotoFileService = {
+  storePhoto: async (userId, photoId, photo) => {
+    const resizedFile = new File(await resizePhoto(photo))
+    getUserDirectory(userId).create({ intermediates: true, idempotent: true })
+    await resizedFile.move(getPhotoFile(userId, photoId), { overwrite: true })
+  },
+  getPhotoUri: (userId, photoId) => getPhotoFile(userId, photoId).uri,
+  deletePhoto: (userId, photoId) => {
+    const file = getPhotoFile(userId, photoId)
+    if (file.exists) file.delete()
+  },
+  deleteUserPhotos: async userId => {
+    const directory = getUserDirectory(userId)
+    if (directory.exists) directory.delete()
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
+  },
+}

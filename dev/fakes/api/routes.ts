@@ -1,0 +1,15 @@
+import { createAccountRoutes } from './account'
+import { createMessagingRoutes } from './messaging'
+import { createPetRoutes } from './pets'
+import { createPhotoRoutes } from './photos'
+import type { Tables } from './tables'
+import type { Routes } from './types'
+
+export function createRoutes(tables: Tables): Routes {
+  return {
+    ...createAccountRoutes(tables),
+    ...createMessagingRoutes(tables),
+    ...createPetRoutes(tables),
+    ...createPhotoRoutes(tables),
+  }
+}

@@ -1,0 +1,12 @@
+import type { Schemas } from '@/lib/api/types'
+
+import { buildAccount } from './account'
+
+/** The rows of the in-memory API, by id. Tests fill and inspect them directly. */
+export class Tables {
+  account = buildAccount()
+  pushTokens: string[] = []
+  pets = new Map<string, Schemas['PetResponse']>()
+  photos = new Map<string, Schemas['PhotoResponse']>()
+  threads = new Map<string, Schemas['ThreadResponse']>()
+}

@@ -1,0 +1,25 @@
+import type { LinkService, SharingService } from '@/services/device'
+
+function recordValue<T>(values: T[], value: T): Promise<void> {
+  values.push(value)
+  return Promise.resolve()
+}
+
+export class FakeLinks implements LinkService {
+  readonly openedUrls: string[] = []
+
+  openInBrowser = (url: string): Promise<void> => recordValue(this.openedUrls, url)
+  openExternalUrl = (url: string): Promise<void> => recordValue(this.openedUrls, url)
+  openSettings = (): Promise<void> => recordValue(this.openedUrls, 'app-settings:')
+}
+
+export class FakeSharing implements SharingService {
+  readonly copiedTexts: string[] = []
+  readonly sharedTexts: string[] = []
+  readonly sharedFiles: { fileName: string; content: string }[] = []
+
+  copyText = (text: string): Promise<void> => recordValue(this.copiedTexts, text)
+  shareText = (text: string): Promise<void> => recordValue(this.sharedTexts, text)
+  shareJsonFile = (fileName: string, content: string): Promise<void> =>
+    recordValue(this.sharedFiles, { fileName, content })
+}

@@ -1,0 +1,33 @@
+import type { Services } from '@/services'
+
+import { FakeLinks, FakeSharing } from './device'
+import { InMemoryApi } from './in-memory-api'
+import { FakeLocation } from './location'
+import { FakeNetwork, FakeRealtime } from './network'
+import { FakePhotoPicker, InMemoryPhotoFiles } from './photos'
+import { FakePush } from './push'
+import { InMemoryStorage } from './storage'
+
+class FakeDatePicker {
+  /** What the user picks next. Null cancels. */
+  nextDate: Date | null = null
+
+  openDialog = (): Promise<Date | null> => Promise.resolve(this.nextDate)
+}
+
+/** One device and its server. Render the app twice with one instance to simulate a restart. */
+export class FakeServices implements Services {
+  datePicker = new FakeDatePicker()
+  haptics = { playEffect: (): void => undefined }
+  http = new InMemoryApi()
+  links = new FakeLinks()
+  location = new FakeLocation()
+  network = new FakeNetwork(this.http)
+  photoFiles = new InMemoryPhotoFiles()
+  photoPicker = new FakePhotoPicker()
+  push = new FakePush()
+  realtime = new FakeRealtime()
+  secureStorage = new InMemoryStorage()
+  sharing = new FakeSharing()
+  storage = new InMemoryStorage()
+}

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import { App } from '@/App'
+
+import { createBrowserServices } from './services'
+
+void createBrowserServices().then(services => {
+  registerRootComponent(() => createElement(App, { services }))
+})

@@ -1,0 +1,33 @@
+import type { Services } from '@/services'
+import { sendRequest } from '@/services/native/http'
+import { photoPicker } from '@/services/native/photo-picker'
+import { createRealtimeService } from '@/services/native/realtime'
+
+import { datePicker } from './date-picker'
+import { links, network, sharing } from './device'
+import { location } from './location'
+import { createPhotoFileService } from './photo-files'
+import { push } from './push'
+import { secureStorage, storage } from './storage'
+import { uploadFile } from './upload'
+
+/** Reuses the native adapters whose libraries also run in a browser. */
+export async function createBrowserServices(): Promise<Services> {
+  // The preview listens on the port after the server's.
+  const baseUrl = `http://${window.location.hostname}:${Number(window.location.port) - 1}`
+  return {
+    datePicker,
+    haptics: { playEffect: () => undefined },
+    http: { baseUrl, sendRequest, uploadFile },
+    links,
+    location,
+    network,
+    photoFiles: await createPhotoFileService(),
+    photoPicker,
+    push,
+    realtime: createRealtimeService(baseUrl),
+    secureStorage,
+    sharing,
+    storage,
+  }
+}
