@@ -31,6 +31,7 @@ export function buildPet(fields: Partial<Pet> = {}): Pet {
     coverPhotoId: null,
     status: 'home',
     tag: buildTag('7K3MQ9XW2B'),
+    lostReport: null,
     createdAt: new Date().toISOString(),
     updatedAt: new Date().toISOString(),
     ...fields,

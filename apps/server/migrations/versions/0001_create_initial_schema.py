@@ -136,6 +136,78 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "lost_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "resolved",
+                "cancelled",
+                name="lostreportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("public_code", sa.Text(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("public_lat", sa.Double(), nullable=False),
+        sa.Column("public_lng", sa.Double(), nullable=False),
+        sa.Column(
+            "location_source",
+            sa.Enum("device", "place", name="locationsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("area_label", sa.Text(), nullable=True),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_expiry_warning_sent", sa.Boolean(), nullable=False),
+        sa.Column("has_pending_alerts", sa.Boolean(), nullable=False),
+        sa.Column("alerted_count", sa.Integer(), nullable=False),
+        sa.Column("scan_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_lost_reports_pet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lost_reports")),
+        sa.UniqueConstraint("public_code", name=op.f("uq_lost_reports_public_code")),
+    )
+    op.create_index(
+        op.f("ix_lost_reports_expires_at"),
+        "lost_reports",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_lost_reports_opened_at"),
+        "lost_reports",
+        ["opened_at"],
+        unique=False,
+        postgresql_where=sa.text("has_pending_alerts"),
+    )
+    op.create_index(op.f("ix_lost_reports_pet_id"), "lost_reports", ["pet_id"], unique=False)
+    op.create_index(
+        op.f("ix_lost_reports_public_lat_public_lng"),
+        "lost_reports",
+        ["public_lat", "public_lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "uq_lost_reports_unresolved_pet_id",
+        "lost_reports",
+        ["pet_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'resolved'"),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("pet_id", sa.Uuid(), nullable=False),

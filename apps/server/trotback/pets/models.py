@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from trotback.clock import get_current_time
 from trotback.database import Base
+from trotback.lost_reports.models import LostReport
 from trotback.sync.models import EditableRow
 from trotback.tags.models import QrTag
 
@@ -76,4 +77,8 @@ class Pet(EditableRow, Base):
 
     tag: Mapped[QrTag] = relationship(
         primaryjoin="and_(Pet.id == QrTag.pet_id, QrTag.active)", viewonly=True
+    )
+    lost_report: Mapped[LostReport | None] = relationship(
+        primaryjoin="and_(Pet.id == LostReport.pet_id, LostReport.status != 'resolved')",
+        viewonly=True,
     )

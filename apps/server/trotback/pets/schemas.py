@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from trotback.clock import get_current_time
+from trotback.lost_reports.schemas import LostReportResponse
 from trotback.pets.models import DEFAULT_PUBLIC_FIELDS, PetStatus, PublicField, Sex, Species
 from trotback.schemas import OMITTED, CalendarDate, RequestSchema, ResponseSchema, Text
 from trotback.sync.schemas import EditRequest
@@ -85,6 +86,7 @@ class PetResponse(ResponseSchema):
     cover_photo_id: UUID | None
     status: PetStatus
     tag: QrTagResponse
+    lost_report: LostReportResponse | None
     created_at: datetime
     updated_at: datetime
 

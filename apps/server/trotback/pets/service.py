@@ -7,6 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from trotback.clock import get_current_time
 from trotback.database import db
+from trotback.lost_reports.models import LostReport
 from trotback.pets.errors import InvalidCoverPhotoError, PetLimitError, PetNotFoundError
 from trotback.pets.models import Pet, PublicField
 from trotback.pets.schemas import PetCreateRequest, PetUpdateRequest
@@ -22,7 +23,9 @@ def list_pets(*, owner_id: str) -> Sequence[Pet]:
     return db.session.scalars(
         select(Pet)
         .where(Pet.owner_id == owner_id)
-        .options(joinedload(Pet.tag))
+        .options(
+            joinedload(Pet.tag), joinedload(Pet.lost_report).undefer(LostReport.sighting_count)
+        )
         .order_by(Pet.created_at, Pet.id)
     ).all()
 

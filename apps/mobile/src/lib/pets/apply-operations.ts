@@ -17,6 +17,7 @@ export function buildUnconfirmedPet(body: Required<Schemas['PetCreateRequest']>)
     coverPhotoId: null,
     status: 'home',
     tag: null,
+    lostReport: null,
     createdAt: NEVER_EDITED,
     updatedAt: NEVER_EDITED,
   }
