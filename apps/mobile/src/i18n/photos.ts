@@ -1,4 +1,7 @@
 export const photoText = {
+  photo: 'Photo',
+  viewer: 'Photo viewer',
+  loadFailed: 'This photo couldn’t be loaded. Check your connection.',
   origins: { camera: 'Take a photo', library: 'Choose from library' },
   permissionDenied: {
     camera:

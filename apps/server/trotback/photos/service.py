@@ -5,8 +5,10 @@ from sqlalchemy import select
 
 from trotback.database import db
 from trotback.pets.models import Pet
+from trotback.photos.deletions import schedule_media_deletion
 from trotback.photos.errors import PhotoNotFoundError
 from trotback.photos.models import Photo
+from trotback.sync.service import record_tombstone
 
 
 def list_photos(pet: Pet) -> Sequence[Photo]:
@@ -24,3 +26,10 @@ def get_owned_photo(photo_id: UUID, *, owner_id: str) -> Photo:
     if photo is None:
         raise PhotoNotFoundError(f"No photo with id={photo_id} and owner_id={owner_id}")
     return photo
+
+
+def delete_photo(photo: Photo) -> None:
+    """Delete the row and schedule its files. Foreign keys that name it become NULL."""
+    schedule_media_deletion(Photo.id == photo.id)
+    record_tombstone(photo.id)
+    db.session.delete(photo)
