@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from uuid import uuid4
 
 from trotback.notifications.mail_sender import Mail
-from trotback.notifications.push_sender import PushMessage, PushTicket
+from trotback.notifications.push_sender import PushMessage, PushReceipt, PushTicket
 
 
 @dataclass
@@ -24,6 +24,9 @@ class FakePushSender:
         for message in messages:
             self.on_send(message)
         return [PushTicket(id=str(uuid4())) for _ in messages]
+
+    def fetch_receipts(self, ticket_ids: Sequence[str]) -> dict[str, PushReceipt]:
+        return {ticket_id: PushReceipt() for ticket_id in ticket_ids}
 
 
 @dataclass

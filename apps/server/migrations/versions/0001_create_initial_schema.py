@@ -384,6 +384,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notification_outbox_user_id"), "notification_outbox", ["user_id"], unique=False
     )
+    op.create_table(
+        "pending_receipts",
+        sa.Column("ticket_id", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["push_token"],
+            ["push_tokens.token"],
+            name=op.f("fk_pending_receipts_push_token"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", name=op.f("pk_pending_receipts")),
+    )
+    op.create_index(
+        op.f("ix_pending_receipts_push_token"), "pending_receipts", ["push_token"], unique=False
+    )
     # Added last, because pets and photos reference each other.
     op.create_foreign_key(
         "fk_pets_cover_photo_id", "pets", "photos", ["cover_photo_id"], ["id"], ondelete="SET NULL"

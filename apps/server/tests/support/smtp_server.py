@@ -6,12 +6,13 @@ from tests.support.ports import find_free_port
 
 
 class FakeSmtpServer:
-    """A local SMTP server. Set `recipient_reply` to refuse recipients."""
+    """A local SMTP server. Set `recipient_reply` or `data_reply` to refuse an email."""
 
     def __init__(self, **options):
         self.port = find_free_port()
         self.messages = []
         self.recipient_reply = "250 OK"
+        self.data_reply = "250 OK"
         self.controller = Controller(self, "127.0.0.1", self.port, ready_timeout=30, **options)
 
     def __enter__(self):
@@ -26,5 +27,6 @@ class FakeSmtpServer:
         return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        if self.data_reply.startswith("250"):
+            self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return self.data_reply

@@ -17,7 +17,11 @@ class MailDeliveryError(Exception):
     """The mail server did not accept the email."""
 
 
-class RecipientRefusedError(MailDeliveryError):
+class MailRefusedError(MailDeliveryError):
+    """The mail server refused this email permanently, so a retry cannot succeed."""
+
+
+class RecipientRefusedError(MailRefusedError):
     """The mail server refused the recipient permanently."""
 
 

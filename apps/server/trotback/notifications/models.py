@@ -55,3 +55,15 @@ class OutboxNotification(Base):
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class PendingReceipt(Base):
+    """A push that the push service accepted, whose receipt has not been read yet."""
+
+    __tablename__ = "pending_receipts"
+
+    ticket_id: Mapped[str] = mapped_column(primary_key=True)
+    push_token: Mapped[str] = mapped_column(
+        ForeignKey("push_tokens.token", ondelete="CASCADE"), index=True
+    )
+    sent_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -55,3 +55,21 @@ def enqueue_push(notification: Notification, user_filter: ColumnElement[bool]) -
         .with_for_update(read=True, key_share=True, of=PushToken)
     )
     db.session.execute(insert(OutboxNotification).from_select(list(columns), rows))
+
+
+def enqueue_email(notification: Notification, user_id: str) -> None:
+    """Queue an email with `notification.title` as its subject and `body` as its plain text.
+
+    Email is the fallback for a push that does not arrive, so it ignores `notifications_enabled`.
+    """
+    db.session.add(
+        OutboxNotification(
+            user_id=user_id,
+            transport=Transport.EMAIL,
+            category=notification.category,
+            priority=PRIORITIES[notification.category],
+            title=notification.title,
+            body=notification.body,
+            data=notification.data,
+        )
+    )

@@ -4,7 +4,12 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from urllib.parse import urlsplit
 
-from trotback.notifications.mail_sender import Mail, MailDeliveryError, RecipientRefusedError
+from trotback.notifications.mail_sender import (
+    Mail,
+    MailDeliveryError,
+    MailRefusedError,
+    RecipientRefusedError,
+)
 from trotback.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -48,5 +53,8 @@ class SmtpMailSender:
             ((reply_code, _),) = error.recipients.values()
             error_type = RecipientRefusedError if reply_code >= 500 else MailDeliveryError
             raise error_type(f"SMTP RCPT failed with reply_code={reply_code}") from error
+        except smtplib.SMTPDataError as error:
+            data_error_type = MailRefusedError if error.smtp_code >= 500 else MailDeliveryError
+            raise data_error_type(f"SMTP DATA failed with reply_code={error.smtp_code}") from error
         except OSError as error:
             raise MailDeliveryError(f"SMTP failed with {type(error).__name__}") from error
