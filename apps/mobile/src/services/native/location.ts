@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization'
 import * as Location from 'expo-location'
 
 import type { LocationService } from '@/services/location'
@@ -12,4 +13,6 @@ export const location: LocationService = {
     const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
     return { lat: coords.latitude, lng: coords.longitude }
   },
+  // A region may also be a numeric area, such as 419 for Latin America.
+  getCountryCode: () => getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0],
 }

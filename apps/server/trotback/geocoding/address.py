@@ -1,0 +1,70 @@
+"""Splits a typed address into the phrases that may name a town, postcode, region or country."""
+
+import re
+from typing import NamedTuple
+
+from trotback.geocoding.search_keys import join_words, split_words
+
+MAX_WORD_COUNT = 20
+MAX_PHRASE_WORD_COUNT = 7
+STREET_SUFFIX_PATTERN = re.compile(
+    r"(road|rd|street|st|avenue|ave|lane|ln|drive|dr|way|close|crescent|terrace|place|square"
+    r"|court|gardens|boulevard|blvd|highway|hwy|strasse|str)\b"
+)
+STREET_PREFIX_PATTERN = re.compile(
+    r"\b(rue|via|viale|calle|avenida|rua|(rue|avenue|boulevard|route|calle|avenida|rua) d[aeou])$"
+)
+# For these countries the table holds only the first part of a postcode, which is group 1.
+POSTCODE_PATTERNS_BY_COUNTRY = {
+    "CA": re.compile(r"([a-z]\d[a-z])\d[a-z]\d"),
+    "GB": re.compile(r"([a-z]{1,2}\d[a-z\d]?)\d[a-z]{2}"),
+    "IE": re.compile(r"([a-z]\d[\dw])[a-z][a-z\d]{3}"),
+    "MT": re.compile(r"([a-z]{3})\d{4}"),
+    "NL": re.compile(r"(\d{4})[a-z]{2}"),
+    "US": re.compile(r"(\d{5})\d{4}"),
+}
+
+
+class Phrase(NamedTuple):
+    """A run of consecutive words."""
+
+    key: str
+    word_indexes: frozenset[int]
+    # True if the phrase ends the text, so that the user may still be typing it.
+    is_trailing: bool
+    # True for "London" in "London Road".
+    is_street_name: bool
+
+
+def list_phrases(text: str) -> list[Phrase]:
+    words = split_words(text)[-MAX_WORD_COUNT:]
+    return [
+        Phrase(
+            key=join_words(words[start:end]),
+            word_indexes=frozenset(range(start, end)),
+            is_trailing=end == len(words),
+            is_street_name=bool(
+                STREET_PREFIX_PATTERN.search(" ".join(words[:start]))
+                or STREET_SUFFIX_PATTERN.match(" ".join(words[end:]))
+            ),
+        )
+        for start in range(len(words))
+        for end in range(start + 1, min(start + MAX_PHRASE_WORD_COUNT, len(words)) + 1)
+    ]
+
+
+def truncate_postcode_key(key: str, country_code: str) -> str:
+    """Return the part of `key` that the table holds for `country_code`."""
+    pattern = POSTCODE_PATTERNS_BY_COUNTRY.get(country_code)
+    match = pattern.fullmatch(key) if pattern else None
+    return match[1] if match else key
+
+
+def list_postcode_keys(phrases: list[Phrase]) -> list[str]:
+    keys = {phrase.key for phrase in phrases if not phrase.key.isalpha()}
+    truncated_keys = {
+        truncate_postcode_key(key, country_code)
+        for key in keys
+        for country_code in POSTCODE_PATTERNS_BY_COUNTRY
+    }
+    return list(keys | truncated_keys)
