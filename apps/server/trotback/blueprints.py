@@ -2,6 +2,7 @@
 
 from trotback.accounts import routes as account_routes
 from trotback.auth import routes as auth_routes
+from trotback.geocoding import routes as geocoding_routes
 from trotback.messaging import finder_routes, inbox_routes
 from trotback.notifications import routes as notification_routes
 from trotback.operations import routes as operations_routes
@@ -16,6 +17,7 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     conversation_routes.blueprint,
     finder_routes.blueprint,
+    geocoding_routes.blueprint,
     inbox_routes.blueprint,
     notification_routes.blueprint,
     operations_routes.blueprint,

@@ -2,6 +2,7 @@ import { createAccountRoutes } from './account'
 import { createMessagingRoutes } from './messaging'
 import { createPetRoutes } from './pets'
 import { createPhotoRoutes } from './photos'
+import { createPlaceRoutes } from './places'
 import type { Tables } from './tables'
 import type { Routes } from './types'
 
@@ -11,5 +12,6 @@ export function createRoutes(tables: Tables): Routes {
     ...createMessagingRoutes(tables),
     ...createPetRoutes(tables),
     ...createPhotoRoutes(tables),
+    ...createPlaceRoutes(tables),
   }
 }

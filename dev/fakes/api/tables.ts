@@ -1,6 +1,7 @@
 import type { Schemas } from '@/lib/api/types'
 
 import { buildAccount } from './account'
+import { buildPlaces } from './places'
 
 /** The rows of the in-memory API, by id. Tests fill and inspect them directly. */
 export class Tables {
@@ -8,5 +9,6 @@ export class Tables {
   pushTokens: string[] = []
   pets = new Map<string, Schemas['PetResponse']>()
   photos = new Map<string, Schemas['PhotoResponse']>()
+  places = buildPlaces()
   threads = new Map<string, Schemas['ThreadResponse']>()
 }

@@ -17,6 +17,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_deletions_due_at"), "media_deletions", ["due_at"], unique=False)
     op.create_table(
+        "postcodes",
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("region_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "country_code", name=op.f("pk_postcodes")),
+    )
+    op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("key_hash", sa.Text(), nullable=False),
@@ -42,6 +54,28 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
     )
+    op.create_table(
+        "town_names",
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("town_id", sa.Integer(), nullable=False),
+        sa.Column("is_alternate", sa.Boolean(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "town_id", name=op.f("pk_town_names")),
+    )
+    op.create_table(
+        "towns",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("region_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_towns")),
+    )
+    op.create_index(op.f("ix_towns_lat_lng"), "towns", ["lat", "lng"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Text(), nullable=False),

@@ -8,6 +8,7 @@ export const queryKeys = {
   messaging: ['messaging'],
   inbox: ['messaging', 'inbox'],
   thread: (threadId: string) => ['messaging', 'thread', threadId],
+  placeSuggestions: (text: string) => ['place-suggestions', text],
   pushPermission: ['push-permission'],
   pushRegistration: ['push-registration'],
 } as const
