@@ -10,6 +10,7 @@ from trotback.pets import routes as pet_routes
 from trotback.photos import routes as photo_routes
 from trotback.public_profiles import routes as public_profile_routes
 from trotback.tags import routes as tag_routes
+from trotback.vet import routes as vet_routes
 from trotback.web import conversation_routes, profile_routes
 
 BLUEPRINTS = [
@@ -26,4 +27,5 @@ BLUEPRINTS = [
     profile_routes.blueprint,
     public_profile_routes.blueprint,
     tag_routes.blueprint,
+    vet_routes.blueprint,
 ]

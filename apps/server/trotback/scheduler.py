@@ -12,10 +12,12 @@ from trotback.clock import get_current_time
 from trotback.notifications.push_delivery import deliver_pending_pushes
 from trotback.photos.jobs import delete_scheduled_media
 from trotback.rate_limits.jobs import delete_expired_rate_limit_events
+from trotback.vet.jobs import enqueue_vet_reminders
 
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     deliver_pending_pushes: timedelta(seconds=1),
     delete_scheduled_media: timedelta(seconds=5),
+    enqueue_vet_reminders: timedelta(minutes=1),
     delete_expired_rate_limit_events: timedelta(minutes=10),
     delete_expired_credentials: timedelta(minutes=10),
 }

@@ -3,6 +3,7 @@ from sqlalchemy import select
 from dev.demo_data.pets import create_demo_pets
 from dev.demo_data.threads import create_demo_threads
 from dev.demo_data.users import DEMO_NAMES_BY_EMAIL, create_demo_users
+from dev.demo_data.vet import create_demo_vet_data
 from trotback.accounts.models import User
 from trotback.database import db
 from trotback.pets.models import Pet
@@ -14,6 +15,7 @@ def seed_demo_data() -> None:
         return
     users = create_demo_users()
     pets = create_demo_pets(users)
+    create_demo_vet_data(pets)
     create_demo_threads(pets)
     db.session.commit()
 

@@ -337,6 +337,18 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "vet_info",
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("clinic_name", sa.Text(), nullable=True),
+        sa.Column("clinic_phone", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_vet_info_pet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("pet_id", name=op.f("pk_vet_info")),
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -434,6 +446,52 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_pending_receipts_push_token"), "pending_receipts", ["push_token"], unique=False
     )
+    op.create_table(
+        "vet_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "vaccination",
+                "visit",
+                "medication",
+                "allergy",
+                "condition",
+                name="vetrecordtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("next_due", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("attachment_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("next_reminder_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_edit_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_photo_id"],
+            ["photos.id"],
+            name=op.f("fk_vet_records_attachment_photo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_vet_records_pet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vet_records")),
+        sa.UniqueConstraint("attachment_photo_id", name=op.f("uq_vet_records_attachment_photo_id")),
+    )
+    op.create_index(
+        op.f("ix_vet_records_next_reminder_date"),
+        "vet_records",
+        ["next_reminder_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_vet_records_pet_id"), "vet_records", ["pet_id"], unique=False)
     # Added last, because pets and photos reference each other.
     op.create_foreign_key(
         "fk_pets_cover_photo_id", "pets", "photos", ["cover_photo_id"], ["id"], ondelete="SET NULL"
