@@ -1,5 +1,6 @@
 import type { Services } from '@/services'
 
+import { FakeArtwork } from './artwork'
 import { FakeLinks, FakeSharing } from './device'
 import { InMemoryApi } from './in-memory-api'
 import { FakeLocation } from './location'
@@ -15,8 +16,17 @@ class FakeDatePicker {
   openDialog = (): Promise<Date | null> => Promise.resolve(this.nextDate)
 }
 
+class FakeSplashScreen {
+  isVisible = true
+
+  hideSplashScreen = (): void => {
+    this.isVisible = false
+  }
+}
+
 /** One device and its server. Render the app twice with one instance to simulate a restart. */
 export class FakeServices implements Services {
+  artwork = new FakeArtwork()
   datePicker = new FakeDatePicker()
   haptics = { playEffect: (): void => undefined }
   http = new InMemoryApi()
@@ -29,5 +39,6 @@ export class FakeServices implements Services {
   realtime = new FakeRealtime()
   secureStorage = new InMemoryStorage()
   sharing = new FakeSharing()
+  splashScreen = new FakeSplashScreen()
   storage = new InMemoryStorage()
 }

@@ -3,6 +3,7 @@ import { sendRequest } from '@/services/native/http'
 import { photoPicker } from '@/services/native/photo-picker'
 import { createRealtimeService } from '@/services/native/realtime'
 
+import { artwork } from './artwork'
 import { datePicker } from './date-picker'
 import { links, network, sharing } from './device'
 import { location } from './location'
@@ -16,6 +17,7 @@ export async function createBrowserServices(): Promise<Services> {
   // The preview listens on the port after the server's.
   const baseUrl = `http://${window.location.hostname}:${Number(window.location.port) - 1}`
   return {
+    artwork,
     datePicker,
     haptics: { playEffect: () => undefined },
     http: { baseUrl, sendRequest, uploadFile },
@@ -28,6 +30,7 @@ export async function createBrowserServices(): Promise<Services> {
     realtime: createRealtimeService(baseUrl),
     secureStorage,
     sharing,
+    splashScreen: { hideSplashScreen: () => undefined },
     storage,
   }
 }

@@ -14,4 +14,19 @@ export const tagText = {
   }),
   pendingTitle: 'The code is on its way',
   pendingMessage: (name: string) => `${name}’s code will appear when you’re online.`,
+  imageTitle: (name: string) => `Tag for ${name}`,
+  sheet: {
+    title: (name: string) => `Tags for ${name}`,
+    instructions:
+      'Cut along the dashed lines, laminate or cover with clear tape, then punch the hole. Scan once to check.',
+    sizeNames: { small: 'Small', medium: 'Medium', large: 'Large' },
+    sizeLabel: (sizeName: string, widthMm: number) => `${sizeName} collar tags · ${widthMm} mm`,
+    carrierCard: 'Carrier card',
+    rulerHint: (widthMm: number) => `Printed at 100%, this line is ${widthMm} mm long`,
+  },
+  carrierCard: {
+    greeting: (name: string) => `I’m ${name}`,
+    callToScan: 'Found me? Scan my code.',
+    instructions: 'You can message my owner straight away, with no app or account.',
+  },
 } as const

@@ -8,6 +8,7 @@ import { useIsModalOpen } from '@/hooks/use-modal-behavior'
 import { useSessionState } from '@/providers/SessionProvider'
 import { PetDetailScreen } from '@/screens/PetDetailScreen'
 import { PetFormScreen } from '@/screens/PetFormScreen'
+import { PosterScreen } from '@/screens/PosterScreen'
 import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { ThreadScreen } from '@/screens/ThreadScreen'
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="PetForm" component={PetFormScreen} />
                 <Stack.Screen name="PetDetail" component={PetDetailScreen} />
+                <Stack.Screen name="Poster" component={PosterScreen} />
                 <Stack.Screen name="Thread" component={ThreadScreen} />
               </>
             ) : (

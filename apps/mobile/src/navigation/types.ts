@@ -19,6 +19,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   PetForm: { petId?: string }
   PetDetail: { petId: string; tab?: PetTab }
+  Poster: { petId: string }
   Thread: { threadId: string }
 }
 

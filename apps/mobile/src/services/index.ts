@@ -1,13 +1,16 @@
+import type { ArtworkService } from './artwork'
 import type { DatePickerService } from './date-picker'
 import type { HapticsService, LinkService, SharingService } from './device'
 import type { HttpService, NetworkService, RealtimeService } from './http'
 import type { LocationService } from './location'
 import type { PhotoFileService, PhotoPickerService } from './photos'
 import type { PushService } from './push'
+import type { SplashScreenService } from './splash-screen'
 import type { SecureStorage, Storage } from './storage'
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
+  artwork: ArtworkService
   datePicker: DatePickerService
   haptics: HapticsService
   http: HttpService
@@ -20,5 +23,6 @@ export interface Services {
   realtime: RealtimeService
   secureStorage: SecureStorage
   sharing: SharingService
+  splashScreen: SplashScreenService
   storage: Storage
 }

@@ -9,21 +9,15 @@ const QUIET_ZONE_RATIO = 4 / (29 + 2 * 4)
 
 interface QrCodeProps {
   url: string
-  label: string
   /** The side length, including the quiet zone. */
   size: number
 }
 
 /** Black on white in both themes, because many scanners cannot read an inverted code. */
-export function QrCode({ url, label, size }: QrCodeProps): ReactNode {
+export function QrCode({ url, size }: QrCodeProps): ReactNode {
   const padding = Math.ceil(size * QUIET_ZONE_RATIO)
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={{ padding, backgroundColor: fixedColors.white }}
-    >
+    <View style={{ padding, backgroundColor: fixedColors.white }}>
       <QrCodeSvg value={url} size={size - 2 * padding} ecl="M" color={fixedColors.black} />
     </View>
   )

@@ -15,6 +15,7 @@ import { requestConfirmation } from '@/store/confirmation-store'
 import { showErrorToast, showToast } from '@/store/toast-store'
 import { layout, spacing } from '@/theme'
 
+import { TagActions } from './TagActions'
 import { TagCard } from './TagCard'
 
 export function QrTab({ pet }: { pet: Pet }): ReactNode {
@@ -41,6 +42,7 @@ export function QrTab({ pet }: { pet: Pet }): ReactNode {
   return (
     <ScrollView contentContainerStyle={[layout.screenPadding, layout.stack, { paddingBottom }]}>
       <TagCard petName={pet.name} tag={tag} />
+      <TagActions pet={pet} tag={tag} />
       <Notice tone="success" icon={ShieldCheck} message={tagText.privacyNotice} />
       <ListGroup>
         <ListRow

@@ -23,8 +23,8 @@ export function TagCard({
       <Text variant="title" color="onBrand" align="center">
         {tagText.callToScan(petName)}
       </Text>
-      <View style={styles.qrFrame}>
-        <QrCode url={tag.url} label={tagText.qrCodeLabel(petName)} size={220} />
+      <View accessible role="img" aria-label={tagText.qrCodeLabel(petName)} style={styles.qrFrame}>
+        <QrCode url={tag.url} size={220} />
       </View>
       <View style={layout.center}>
         <Text

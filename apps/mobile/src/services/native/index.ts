@@ -1,6 +1,7 @@
 import type { Services } from '@/services'
 
 import { getApiBaseUrl } from './api-base-url'
+import { artwork } from './artwork'
 import { datePicker } from './date-picker'
 import { haptics } from './haptics'
 import { sendRequest } from './http'
@@ -13,12 +14,14 @@ import { createPushService } from './push'
 import { createRealtimeService } from './realtime'
 import { secureStorage } from './secure-storage'
 import { sharing } from './sharing'
+import { createSplashScreenService } from './splash-screen'
 import { storage } from './storage'
 import { uploadFile } from './upload'
 
 export function createNativeServices(): Services {
   const baseUrl = getApiBaseUrl()
   return {
+    artwork,
     datePicker,
     haptics,
     http: { baseUrl, sendRequest, uploadFile },
@@ -31,6 +34,7 @@ export function createNativeServices(): Services {
     realtime: createRealtimeService(baseUrl),
     secureStorage,
     sharing,
+    splashScreen: createSplashScreenService(),
     storage,
   }
 }

@@ -1,0 +1,33 @@
+export const posterText = {
+  share: 'Share',
+  poster: 'Poster',
+  shareTitle: 'Spread the word',
+  shareLink: 'Share link',
+  shareLinkHint: 'For messages and neighbourhood groups',
+  shareImage: 'Share image',
+  shareImageHint: 'A square picture for social apps',
+  copyLink: 'Copy link',
+  linkCopied: 'Link copied',
+  shareMessage: (name: string, area: string | null, url: string) =>
+    `${name} is missing${area ? ` near ${area}` : ''}. If you’ve seen ${name}, please send a message here: ${url}`,
+  title: (name: string) => `Poster for ${name}`,
+  formatsLabel: 'Format',
+  formats: { poster: 'Poster', social: 'Social image' },
+  previewLabels: { poster: 'Poster preview', social: 'Social image preview' },
+  hints: {
+    poster: 'Fits A4 and Letter. Put copies at eye level at junctions, shops and vets.',
+    social: 'Post it in local groups, together with the link.',
+  },
+  privacyNotice: 'People reach you through the code. Your name, phone and home stay hidden.',
+  homeTitle: (name: string) => `${name} is home`,
+  homeMessage: 'You can take the posters down. Their code no longer works.',
+  headline: (species = 'pet') => `Lost ${species}`.toUpperCase(),
+  lastSeenNear: (area: string) => `Last seen near ${area}`,
+  missingSince: (date: string) => `Missing since ${date}`,
+  callToScan: 'Seen me?',
+  scanHint: 'Scan to tell my owner',
+  fileNames: {
+    poster: (name: string) => `${name} lost poster`,
+    social: (name: string) => `${name} lost`,
+  },
+} as const
