@@ -17,6 +17,8 @@ export function buildLostReport(fields: Partial<LostReport> = {}): LostReport {
     lastSeenAt: new Date().toISOString(),
     lat: 53.8194,
     lng: -1.5804,
+    publicLat: 53.82,
+    publicLng: -1.58,
     locationSource: 'device',
     areaLabel: 'Headingley',
     radiusKm: 10,

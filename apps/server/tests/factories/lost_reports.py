@@ -7,6 +7,14 @@ from trotback.lost_reports.models import LocationSource, LostReport, LostReportS
 from trotback.pets.models import PetStatus
 
 
+def build_report_body(**fields):
+    return {"id": str(uuid4()), "lat": 53.8194, "lng": -1.5804, "radiusKm": 10} | fields
+
+
+def report_pet_lost(client, pet, **fields):
+    return client.post(f"/pets/{pet.id}/lost-reports", json=build_report_body(**fields))
+
+
 def create_lost_report(pet=None, lat=53.8194, lng=-1.5804, **columns):
     pet = pet or create_pet()
     defaults = {

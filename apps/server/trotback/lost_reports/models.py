@@ -72,6 +72,7 @@ class LostReport(Base):
     has_pending_alerts: Mapped[bool] = mapped_column(default=False)
     alerted_count: Mapped[int] = mapped_column(default=0)
     scan_count: Mapped[int] = mapped_column(default=0)
+    last_scan_alert_at: Mapped[datetime | None]
     # The number of finders who have written since the report opened.
     sighting_count: Mapped[int] = column_property(
         select(func.count(distinct(threads.c.id)))
@@ -91,3 +92,26 @@ class LostReport(Base):
     @property
     def url(self) -> str:
         return build_public_url(self.public_code)
+
+
+class LostAlert(Base):
+    """The latest nearby alert that a user received about a pet."""
+
+    __tablename__ = "lost_alerts"
+
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id", ondelete="CASCADE"), primary_key=True)
+    user_id: Mapped[str] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    sent_at: Mapped[datetime]
+
+
+class TagScan(Base):
+    """A finder token that a report's `scan_count` includes."""
+
+    __tablename__ = "tag_scans"
+
+    report_id: Mapped[UUID] = mapped_column(
+        ForeignKey("lost_reports.id", ondelete="CASCADE"), primary_key=True
+    )
+    finder_token_hash: Mapped[str] = mapped_column(primary_key=True)

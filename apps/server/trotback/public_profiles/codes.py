@@ -1,10 +1,12 @@
-"""Resolves the code in a public link."""
+"""Resolves the code in a public link: an active tag's, or an unresolved lost report's."""
 
 from dataclasses import dataclass
 
 from sqlalchemy import select
+from sqlalchemy.orm import contains_eager
 
 from trotback.database import db
+from trotback.lost_reports.models import LostReport
 from trotback.messaging.models import ThreadSource
 from trotback.pets.models import Pet
 from trotback.public_profiles.errors import InactiveCodeError
@@ -23,8 +25,12 @@ def find_active_code(text: str) -> ActiveCode | None:
     code = parse_tag_code(text)
     if code is None:
         return None
-    pet = db.session.scalar(select(Pet).join(Pet.tag).where(QrTag.code == code))
-    return ActiveCode(code, ThreadSource.TAG, pet) if pet else None
+    pets = select(Pet).outerjoin(Pet.lost_report).options(contains_eager(Pet.lost_report))
+    if pet := db.session.scalar(pets.join(Pet.tag).where(QrTag.code == code)):
+        return ActiveCode(code, ThreadSource.TAG, pet)
+    if pet := db.session.scalar(pets.where(LostReport.public_code == code)):
+        return ActiveCode(code, ThreadSource.LISTING, pet)
+    return None
 
 
 def get_active_code(text: str) -> ActiveCode:

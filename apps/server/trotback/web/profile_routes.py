@@ -1,8 +1,9 @@
 """The page that a QR code opens."""
 
-from flask import Blueprint, Response, make_response, render_template
+from flask import Blueprint, Response, make_response, render_template, request
 from flask.typing import ResponseReturnValue
 
+from trotback.dependencies import get_settings
 from trotback.messaging.threads import Finder, build_thread_token, find_finder_thread, open_thread
 from trotback.public_profiles.codes import ActiveCode, get_active_code
 from trotback.public_profiles.service import build_public_profile
@@ -22,6 +23,8 @@ def render_profile_page(active_code: ActiveCode, finder: Finder, form: MessageFo
         finder_token=finder.token,
         thread_token=build_thread_token(thread) if thread else None,
         form=form,
+        public_base_url=get_settings().public_base_url,
+        is_finder_visit=request.method == "GET" and "preview" not in request.args,
     )
     return make_response(html, form.status_code, form.headers)
 

@@ -4,6 +4,7 @@ from pathlib import Path
 from flask import Flask
 from markupsafe import Markup
 
+from trotback.web.elapsed_time import format_time_ago
 from trotback.web.security_headers import get_csp_nonce
 
 ASSET_DIRECTORY = Path(__file__).parent / "assets"
@@ -26,3 +27,4 @@ def configure_templates(app: Flask) -> None:
     app.jinja_env.trim_blocks = True
     app.jinja_env.lstrip_blocks = True
     app.add_template_global(render_inline_asset)
+    app.add_template_filter(format_time_ago)

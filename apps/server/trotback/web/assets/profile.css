@@ -6,6 +6,22 @@
   object-position: center 30%;
   width: 100%;
 }
+.lost-banner {
+  align-items: center;
+  background: var(--error);
+  color: var(--on-error);
+  display: flex;
+  font-size: 0.875rem;
+  gap: 10px;
+  padding: 10px 16px;
+}
+/* Makes room for the banner, so that Send stays on the first screen. */
+.lost-banner + img.cover {
+  height: min(50vw, 320px);
+}
+.lost-description {
+  white-space: pre-line;
+}
 .cover-placeholder {
   color: var(--primary);
   height: 160px;

@@ -1,12 +1,32 @@
 {% extends "base.html" %}
 {% from "icons.html" import render_icon %}
-{% block title %}I’m {{ profile.name }}{% endblock %}
+{% set report = profile.lost_report %}
+{% set area_text = " near " ~ report.area.label if report and report.area and report.area.label else "" %}
+{% block title %}{{ "LOST:" if report else "I’m" }} {{ profile.name }}{% endblock %}
 {% block head %}
+{% if report %}
+<meta property="og:type" content="website">
+<meta property="og:site_name" content="Trotback">
+<meta property="og:url" content="{{ public_base_url }}/t/{{ profile.code }}">
+<meta property="og:title" content="LOST{{ area_text }}: have you seen {{ profile.name }}?">
+<meta property="og:description" content="{{ report.description or 'Tell the owner here. You need no account.' }}">
+{% if profile.photo_path %}
+<meta property="og:image" content="{{ public_base_url }}{{ profile.photo_path }}?w=1280">
+<meta property="og:image:alt" content="{{ profile.name }}">
+<meta name="twitter:card" content="summary_large_image">
+{% endif %}
+{% endif %}
 {{ render_inline_asset("form.css") }}
 {{ render_inline_asset("profile.css") }}
 {% endblock %}
 
 {% block main %}
+{% if report %}
+<p class="lost-banner">
+  {{ render_icon("triangle-alert") }}
+  <span><b>LOST</b> · last seen{{ area_text }}{{ "," if area_text }} {{ report.last_seen_at | format_time_ago }}</span>
+</p>
+{% endif %}
 {% if profile.photo_path %}
 <img class="cover" src="{{ profile.photo_path }}?w=640" alt="{{ profile.name }}" fetchpriority="high">
 {% else %}
@@ -30,6 +50,12 @@
   </a>
   {% endif %}
   {% include "contact_form.html" %}
+  {% if report and report.description %}
+  <section class="card stack">
+    <h2>From the owner</h2>
+    <p class="lost-description">{{ report.description }}</p>
+  </section>
+  {% endif %}
 
   {% set details = {
     "Temperament": profile.temperament_tags | join(", "),
@@ -50,4 +76,10 @@
 </div>
 {% endblock %}
 
-{% block scripts %}{{ render_inline_asset("message-form.js") }}{% endblock %}
+{% block scripts %}
+{{ render_inline_asset("message-form.js") }}
+{% if report and profile.source == "tag" and is_finder_visit %}
+<div hidden data-scan-path="/public/{{ profile.code }}/scans" data-finder-token="{{ finder_token }}"></div>
+{{ render_inline_asset("scan-alert.js") }}
+{% endif %}
+{% endblock %}
