@@ -4,6 +4,7 @@ import type { Schemas } from '@/lib/api/types'
 
 import { insertPet } from './pets'
 import type { Tables } from './tables'
+import { getRow, RowNotFoundError, type Routes } from './types'
 
 type LostReport = Schemas['LostReportResponse']
 type Pet = Schemas['PetResponse']
@@ -43,4 +44,35 @@ export function insertLostPet(
     lostReport: buildLostReport(reportFields),
     ...petFields,
   })
+}
+
+export function createLostReportRoutes({ pets }: Tables): Routes {
+  function getReport(id: string): LostReport {
+    const report = [...pets.values()].find(pet => pet.lostReport?.id === id)?.lostReport
+    if (!report) throw new RowNotFoundError(`No lost report with id=${id}`)
+    return report
+  }
+
+  return {
+    '/pets/{pet_id}/lost-reports': {
+      post: ({ path, body }) => {
+        const lostReport = buildLostReport(body)
+        Object.assign(getRow(pets, path.pet_id), { status: 'lost', lostReport })
+        return lostReport
+      },
+    },
+    '/pets/{pet_id}/found': {
+      post: ({ path }) =>
+        Object.assign(getRow(pets, path.pet_id), { status: 'home', lostReport: null }),
+    },
+    '/lost-reports/{report_id}': {
+      patch: ({ path, body }) => Object.assign(getReport(path.report_id), body),
+    },
+    '/lost-reports/{report_id}/renew': {
+      post: ({ path }) => {
+        const { status, closedAt, expiresAt } = buildLostReport()
+        return Object.assign(getReport(path.report_id), { status, closedAt, expiresAt })
+      },
+    },
+  }
 }

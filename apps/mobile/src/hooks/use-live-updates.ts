@@ -10,7 +10,8 @@ import { useIsForeground } from './use-connectivity'
 const POLL_INTERVAL_MS = 5000
 const LIVE_QUERY_KEYS = [queryKeys.messaging, queryKeys.pets]
 const QUERY_KEYS_BY_EVENT: Record<string, QueryKey[]> = {
-  thread_changed: [queryKeys.messaging],
+  // A pet's lost report counts its sightings.
+  thread_changed: [queryKeys.messaging, queryKeys.pets],
   pet_changed: [queryKeys.pets],
   resync: LIVE_QUERY_KEYS,
 }

@@ -67,5 +67,13 @@ def create_demo_pets(users: dict[str, User]) -> dict[str, Pet]:
             species="reptile",
             breed="Chameleon",
         ),
+        create_demo_pet(
+            users["Priya"],
+            "dog_spaniel_2.jpg",
+            name="Pepper",
+            species="dog",
+            breed="Cocker Spaniel",
+            temperamentTags=["Nervous"],
+        ),
     ]
     return {pet.name: pet for pet in pets}

@@ -6,6 +6,7 @@ import time_machine
 from tests.factories.lost_reports import build_report_body, create_lost_report, report_pet_lost
 from tests.factories.messages import contact_owner
 from tests.factories.pets import create_pet
+from tests.factories.places import create_place
 from tests.support.concurrency import collect_concurrent_statuses
 
 
@@ -34,6 +35,18 @@ def test_replayed_report_returns_stored_report(owner_client, pet):
     response = report_pet_lost(owner_client, pet, id=report["id"])
 
     assert (response.status_code, response.json) == (201, report)
+
+
+def test_replayed_report_does_not_reopen_resolved_report(owner_client, pet):
+    report = create_lost_report(pet, status="resolved")
+
+    assert report_pet_lost(owner_client, pet, id=str(report.id)).status_code == 409
+
+
+def test_report_is_labelled_with_nearest_place(owner_client, pet):
+    create_place("Leeds")
+
+    assert report_pet_lost(owner_client, pet).json["areaLabel"] == "Leeds"
 
 
 def test_one_of_two_concurrent_reports_is_stored(owner_client, pet):

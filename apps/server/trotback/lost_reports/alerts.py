@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Text, and_, any_, exists, literal, select
+from sqlalchemy import ColumnElement, Float, Text, and_, any_, exists, literal, select, type_coerce
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from trotback.accounts.models import User
 from trotback.clock import get_current_time
 from trotback.database import db
-from trotback.geocoding.geometry import MAX_RADIUS_KM, build_bounding_box, build_distance_km
+from trotback.geocoding.geometry import build_bounding_box_filter, build_distance_km_expression
+from trotback.geocoding.schemas import RadiusKm
 from trotback.lost_reports.models import LostAlert, LostReport
 from trotback.lost_reports.processing import process_open_reports
 from trotback.notifications.models import NotificationCategory, PushToken
@@ -20,13 +21,14 @@ MIN_ALERT_INTERVAL = timedelta(days=1)
 
 
 def build_recipient_filter(report: LostReport) -> ColumnElement[bool]:
-    positions = (User.home_lat, User.home_lng, report.public_lat, report.public_lng)
+    home_lat, home_lng = type_coerce(User.home_lat, Float), type_coerce(User.home_lng, Float)
+    positions = (home_lat, home_lng, report.public_lat, report.public_lng)
     return and_(
         User.lost_alerts_enabled,
         User.notifications_enabled,
         User.id != report.pet.owner_id,
-        build_bounding_box(*positions, MAX_RADIUS_KM),
-        build_distance_km(*positions) <= User.alert_radius_km,
+        build_bounding_box_filter(*positions, max(RadiusKm)),
+        build_distance_km_expression(*positions) <= User.alert_radius_km,
         exists().where(PushToken.user_id == User.id),
     )
 

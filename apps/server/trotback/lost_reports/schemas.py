@@ -64,7 +64,7 @@ class LostReportResponse(ResponseSchema):
     public_lng: float
     location_source: LocationSource
     area_label: str | None
-    radius_km: int
+    radius_km: RadiusKm
     description: str | None
     opened_at: datetime
     closed_at: datetime | None

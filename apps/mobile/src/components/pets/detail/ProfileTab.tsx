@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { LostChecklist } from '@/components/lost-reports/LostChecklist'
 import { PushPrompt } from '@/components/notifications/PushPrompt'
 import { DetailRow } from '@/components/pets/DetailRow'
 import { Chip, ListGroup, ListRow, Notice } from '@/components/ui'
@@ -40,6 +41,12 @@ export function ProfileTab({ pet }: { pet: Pet }): ReactNode {
   const navigation = useNavigation()
   return (
     <View style={[layout.screenPadding, layout.stack]}>
+      {pet.lostReport && (
+        <>
+          <PushPrompt explainsDenial />
+          <LostChecklist species={pet.species} reportId={pet.lostReport.id} />
+        </>
+      )}
       {!pet.coverPhotoId && (
         <ListGroup>
           <ListRow
@@ -71,7 +78,7 @@ export function ProfileTab({ pet }: { pet: Pet }): ReactNode {
             value && <DetailRow key={label} label={label} value={value} isPublic={isPublic} />
         )}
       </ListGroup>
-      <PushPrompt />
+      {!pet.lostReport && <PushPrompt />}
     </View>
   )
 }

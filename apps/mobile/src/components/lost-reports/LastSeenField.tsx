@@ -1,0 +1,76 @@
+import { format } from 'date-fns/format'
+import Clock from 'lucide-react-native/icons/clock'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { DatePickerModal, Field, Icon, IconButton, PressableScale, Text } from '@/components/ui'
+import { lostReportText } from '@/i18n/lost-reports'
+import { layout, radii, spacing, useAppTheme } from '@/theme'
+
+interface LastSeenFieldProps {
+  label: string
+  /** Null stands for "just now". */
+  value: Date | null
+  error?: string
+  onChange: (value: Date | null) => void
+}
+
+export function LastSeenField({ label, value, error, onChange }: LastSeenFieldProps): ReactNode {
+  const { colors } = useAppTheme()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const valueText = value ? format(value, 'd MMM, HH:mm') : lostReportText.justNow
+  const borderColor = error ? colors.error : colors.outline
+
+  function closePicker(date: Date | null): void {
+    setIsPickerOpen(false)
+    if (date) onChange(date)
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <View style={[layout.row, styles.row]}>
+        <PressableScale
+          aria-label={`${label}: ${valueText}`}
+          pressedScale={0.98}
+          onPress={() => setIsPickerOpen(true)}
+          style={[layout.row, styles.button, { backgroundColor: colors.surface, borderColor }]}
+        >
+          <Icon icon={Clock} />
+          <Text style={layout.fill}>{valueText}</Text>
+          <Text variant="label" color="primary">
+            {lostReportText.change}
+          </Text>
+        </PressableScale>
+        {value && (
+          <IconButton
+            icon={RotateCcw}
+            label={lostReportText.resetTime}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+      {isPickerOpen && (
+        <DatePickerModal
+          title={label}
+          mode="datetime"
+          value={value ?? new Date()}
+          maximumDate={new Date()}
+          onClose={closePicker}
+        />
+      )}
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+  button: {
+    flex: 1,
+    gap: 10,
+    minHeight: 48,
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+})

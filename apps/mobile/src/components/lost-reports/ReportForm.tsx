@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useState, type ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { View } from 'react-native'
+
+import { PetAvatar } from '@/components/pets/PetAvatar'
+import { Button, FormError, FormScrollView, Notice, ScreenHeader, Text } from '@/components/ui'
+import { useSaveLostReport } from '@/hooks/api/use-lost-reports'
+import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import { useFormSubmit } from '@/hooks/use-form-submit'
+import { commonText } from '@/i18n/common'
+import { lostReportText } from '@/i18n/lost-reports'
+import type { Pet } from '@/lib/api/types'
+import {
+  buildReportFields,
+  buildReportFormValues,
+  reportFormSchema,
+  type ReportFormValues,
+} from '@/lib/lost-reports/form-values'
+import { containsContactDetails } from '@/lib/validation'
+import { requestConfirmation } from '@/store/confirmation-store'
+import { showToast } from '@/store/toast-store'
+import { layout } from '@/theme'
+
+import { ReportFormFields } from './ReportFormFields'
+
+export function ReportForm({ pet, onSaved }: { pet: Pet; onSaved: () => void }): ReactNode {
+  // A snapshot, so that saving a new report does not turn the closing form into an edit.
+  const [report] = useState(pet.lostReport)
+  const form = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: buildReportFormValues(report),
+  })
+  const { isDirty, dirtyFields } = form.formState
+  // A new report gets its location by itself, which is not an edit by the user.
+  const { allowLeaving } = useDiscardGuard(
+    report ? isDirty : Object.keys(dirtyFields).some(name => name !== 'location')
+  )
+  const { submitForm, isSubmitting, submitCount, formError } = useFormSubmit(form, saveValues)
+  const saveReport = useSaveLostReport(pet)
+  const isDescriptionPublic = pet.publicFields.includes('lostDescription')
+
+  async function saveValues(values: ReportFormValues): Promise<void> {
+    const needsConfirmation =
+      isDescriptionPublic &&
+      values.description !== report?.description &&
+      containsContactDetails(values.description)
+    if (needsConfirmation && !(await requestConfirmation(commonText.contactDetailsDialog))) return
+
+    await saveReport.mutateAsync(buildReportFields(values))
+    showToast(report ? lostReportText.updated : lostReportText.reported(pet.name))
+    allowLeaving()
+    onSaved()
+  }
+
+  return (
+    <>
+      <ScreenHeader title={report ? lostReportText.editTitle : lostReportText.createTitle} />
+      <FormScrollView
+        submitCount={submitCount}
+        footer={
+          <>
+            <FormError message={formError} />
+            <Button
+              icon={report ? undefined : Megaphone}
+              label={report ? commonText.save : lostReportText.confirm}
+              isLoading={isSubmitting}
+              onPress={submitForm}
+            />
+          </>
+        }
+      >
+        <View style={layout.row}>
+          <PetAvatar pet={pet} size={56} />
+          <View style={layout.fill}>
+            <Text variant="title">{lostReportText.heading(pet.name)}</Text>
+            <Text variant="small" color="onSurfaceVariant">
+              {lostReportText.reassurance}
+            </Text>
+          </View>
+        </View>
+        <ReportFormFields control={form.control} isDescriptionPublic={isDescriptionPublic} />
+        <Notice icon={ShieldCheck} message={lostReportText.publicSummary(pet.name)} />
+      </FormScrollView>
+    </>
+  )
+}

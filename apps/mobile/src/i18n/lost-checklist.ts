@@ -1,0 +1,22 @@
+export const lostChecklistText = {
+  title: 'What to do now',
+  progress: (doneCount: number, stepCount: number) => `${doneCount} of ${stepCount}`,
+  steps: {
+    searchHome: 'Search every hiding place at home',
+    retraceWalks: 'Walk your usual routes, calling calmly',
+    waitAtHome: 'Leave someone at home, with the gate open',
+    askNeighbours: 'Ask neighbours to open sheds',
+    searchAfterDark: 'Search within 500 m after dark',
+    callFromOutside: 'Call outside and listen for a reply',
+    putCageOutside: 'Put the open cage outside with food',
+    searchTrees: 'Check trees and roofs at dawn and dusk',
+    searchHedges: 'Look under hedges at dawn and dusk',
+    openHutch: 'Leave the hutch open with favourite food',
+    searchWarmSpots: 'Check warm, dark spots near the floor',
+    leaveFood: 'Leave out food, water and their bedding',
+    callDogWarden: 'Ring the dog warden, vets and rescues',
+    callVets: 'Ring local vets and rescues',
+    flagMicrochip: 'Tell the microchip database',
+    putUpPosters: 'Put up posters and share the link',
+  },
+} as const

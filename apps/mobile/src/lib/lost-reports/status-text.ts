@@ -1,0 +1,25 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes'
+import { format } from 'date-fns/format'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+
+import { lostReportText } from '@/i18n/lost-reports'
+import type { Schemas } from '@/lib/api/types'
+
+const EXPIRY_WARNING_MINUTES = 3 * 24 * 60
+
+export function formatMissingTime(lastSeenAt: string, now: Date): string {
+  if (differenceInMinutes(now, lastSeenAt) < 1) return lostReportText.justMissing
+  return lostReportText.missingFor(
+    formatDistanceStrict(lastSeenAt, now, { roundingMethod: 'floor' })
+  )
+}
+
+/** Returns null while `report` needs no renewal. */
+export function formatRenewalReason(
+  { status, expiresAt }: Schemas['LostReportResponse'],
+  now: Date
+): string | null {
+  if (status === 'cancelled') return lostReportText.expired
+  if (differenceInMinutes(expiresAt, now) > EXPIRY_WARNING_MINUTES) return null
+  return lostReportText.expiryWarning(format(expiresAt, 'd MMMM'))
+}
