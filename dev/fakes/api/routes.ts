@@ -1,4 +1,5 @@
 import { createAccountRoutes } from './account'
+import { createLostReportRoutes } from './lost-reports'
 import { createMessagingRoutes } from './messaging'
 import { createPetRoutes } from './pets'
 import { createPhotoRoutes } from './photos'
@@ -9,6 +10,7 @@ import type { Routes } from './types'
 export function createRoutes(tables: Tables): Routes {
   return {
     ...createAccountRoutes(tables),
+    ...createLostReportRoutes(tables),
     ...createMessagingRoutes(tables),
     ...createPetRoutes(tables),
     ...createPhotoRoutes(tables),

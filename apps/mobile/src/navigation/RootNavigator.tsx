@@ -9,6 +9,7 @@ import { useSessionState } from '@/providers/SessionProvider'
 import { PetDetailScreen } from '@/screens/PetDetailScreen'
 import { PetFormScreen } from '@/screens/PetFormScreen'
 import { PosterScreen } from '@/screens/PosterScreen'
+import { ReportLostScreen } from '@/screens/ReportLostScreen'
 import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { ThreadScreen } from '@/screens/ThreadScreen'
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactNode {
             {session ? (
               <>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
+                <Stack.Screen name="ReportLost" component={ReportLostScreen} />
                 <Stack.Screen name="PetForm" component={PetFormScreen} />
                 <Stack.Screen name="PetDetail" component={PetDetailScreen} />
                 <Stack.Screen name="Poster" component={PosterScreen} />

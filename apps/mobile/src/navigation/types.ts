@@ -17,6 +17,7 @@ export type StackParamList = {
   RequestCode: { purpose: CodePurpose; email?: string }
   VerifyCode: { email: string; password?: string }
   Tabs: NavigatorScreenParams<TabParamList> | undefined
+  ReportLost: { petId: string }
   PetForm: { petId?: string }
   PetDetail: { petId: string; tab?: PetTab }
   Poster: { petId: string }

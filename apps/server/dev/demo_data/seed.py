@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from dev.demo_data.lost_reports import create_demo_lost_reports
 from dev.demo_data.pets import create_demo_pets
 from dev.demo_data.threads import create_demo_threads
 from dev.demo_data.users import DEMO_NAMES_BY_EMAIL, create_demo_users
@@ -15,6 +16,7 @@ def seed_demo_data() -> None:
         return
     users = create_demo_users()
     pets = create_demo_pets(users)
+    create_demo_lost_reports(pets)
     create_demo_vet_data(pets)
     create_demo_threads(pets)
     db.session.commit()

@@ -170,6 +170,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "lost_alerts",
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_lost_alerts_pet_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lost_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("pet_id", "user_id", name=op.f("pk_lost_alerts")),
+    )
+    op.create_index(op.f("ix_lost_alerts_user_id"), "lost_alerts", ["user_id"], unique=False)
+    op.create_table(
         "lost_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("pet_id", sa.Uuid(), nullable=False),
@@ -206,6 +220,7 @@ def upgrade() -> None:
         sa.Column("has_pending_alerts", sa.Boolean(), nullable=False),
         sa.Column("alerted_count", sa.Integer(), nullable=False),
         sa.Column("scan_count", sa.Integer(), nullable=False),
+        sa.Column("last_scan_alert_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["pet_id"], ["pets.id"], name=op.f("fk_lost_reports_pet_id"), ondelete="CASCADE"
         ),
@@ -445,6 +460,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pending_receipts_push_token"), "pending_receipts", ["push_token"], unique=False
+    )
+    op.create_table(
+        "tag_scans",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("finder_token_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["lost_reports.id"],
+            name=op.f("fk_tag_scans_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "finder_token_hash", name=op.f("pk_tag_scans")),
     )
     op.create_table(
         "vet_records",

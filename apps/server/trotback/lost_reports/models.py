@@ -99,7 +99,9 @@ class LostAlert(Base):
 
     __tablename__ = "lost_alerts"
 
-    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id", ondelete="CASCADE"), primary_key=True)
+    pet_id: Mapped[UUID] = mapped_column(
+        ForeignKey("pets.id", ondelete="CASCADE"), primary_key=True
+    )
     user_id: Mapped[str] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )

@@ -8,7 +8,15 @@ from pydantic_core import PydanticCustomError
 from trotback.clock import get_current_time
 from trotback.geocoding.schemas import RadiusKm
 from trotback.lost_reports.models import LocationSource, LostReportStatus
-from trotback.schemas import OMITTED, Latitude, Longitude, RequestSchema, ResponseSchema, Text, Timestamp
+from trotback.schemas import (
+    OMITTED,
+    Latitude,
+    Longitude,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+    Timestamp,
+)
 
 MAX_CLOCK_SKEW = timedelta(minutes=10)
 

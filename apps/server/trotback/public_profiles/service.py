@@ -6,7 +6,11 @@ from trotback.pets.models import Pet, PublicField, Species
 from trotback.photos.errors import PhotoNotFoundError
 from trotback.photos.models import Photo
 from trotback.public_profiles.codes import ActiveCode
-from trotback.public_profiles.schemas import PublicAreaResponse, PublicLostReportResponse, PublicProfileResponse
+from trotback.public_profiles.schemas import (
+    PublicAreaResponse,
+    PublicLostReportResponse,
+    PublicProfileResponse,
+)
 
 
 def build_photo_path(active_code: ActiveCode) -> str | None:

@@ -71,5 +71,12 @@ export function Confetti(): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { overflow: 'hidden', pointerEvents: 'none' },
-  particle: { position: 'absolute', top: '28%', left: '50%', width: 8, height: 14, borderRadius: 2 },
+  particle: {
+    position: 'absolute',
+    top: '28%',
+    left: '50%',
+    width: 8,
+    height: 14,
+    borderRadius: 2,
+  },
 })

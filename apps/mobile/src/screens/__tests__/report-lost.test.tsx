@@ -3,6 +3,7 @@ import { FakeServices } from '@dev/fakes/services'
 import { screen } from '@testing-library/react-native'
 
 import {
+  advanceTime,
   fillField,
   pressButton,
   pressControl,
@@ -10,6 +11,7 @@ import {
   triggerEvent,
 } from '@/__tests__/render-app'
 
+const SEARCH_DEBOUNCE_MS = 200
 const CONFIRM_LABEL = 'Confirm and alert neighbours'
 const DESCRIPTION_LABEL = 'What should people know?'
 
@@ -53,7 +55,9 @@ test('the report carries the chosen time, radius and description', async () => {
   await fillField(DESCRIPTION_LABEL, ' Red collar ')
   await pressButton(CONFIRM_LABEL)
 
-  expect(listReportBodies()).toMatchObject([{ lastSeenAt, radiusKm: 25, description: 'Red collar' }])
+  expect(listReportBodies()).toMatchObject([
+    { lastSeenAt, radiusKm: 25, description: 'Red collar' },
+  ])
 })
 
 test('with location refused, the form asks for a place', async () => {
@@ -69,6 +73,7 @@ test('a typed town replaces the device’s position', async () => {
   await openReportForm()
 
   await fillField('Address, town or postcode', 'York')
+  await advanceTime(SEARCH_DEBOUNCE_MS)
   await pressButton(/^York/)
   await pressButton(CONFIRM_LABEL)
 
