@@ -5,6 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { LostShareActions } from '@/components/posters/LostShareActions'
 import { Button, Card, Icon, Notice, PressableScale, Text } from '@/components/ui'
 import { useRenewLostReport } from '@/hooks/api/use-lost-reports'
 import { useCurrentTime } from '@/hooks/use-current-time'
@@ -66,6 +67,7 @@ export function LostStatusCard({ pet, report }: LostStatusCardProps): ReactNode 
         </>
       )}
       <ReportCounts report={report} />
+      <LostShareActions pet={pet} />
     </Card>
   )
 }
