@@ -9,10 +9,12 @@ from trotback.notifications import routes as notification_routes
 from trotback.operations import routes as operations_routes
 from trotback.pets import routes as pet_routes
 from trotback.photos import routes as photo_routes
+from trotback.profile_reports import routes as profile_report_routes
 from trotback.public_profiles import routes as public_profile_routes
 from trotback.tags import routes as tag_routes
 from trotback.vet import routes as vet_routes
 from trotback.web import conversation_routes, profile_routes
+from trotback.web import profile_report_routes as profile_report_page_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -26,6 +28,8 @@ BLUEPRINTS = [
     operations_routes.blueprint,
     pet_routes.blueprint,
     photo_routes.blueprint,
+    profile_report_page_routes.blueprint,
+    profile_report_routes.blueprint,
     profile_routes.blueprint,
     public_profile_routes.blueprint,
     tag_routes.blueprint,

@@ -3,13 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.messages import build_message_body, contact_owner, get_first_thread_id
-from tests.factories.pets import create_pet
 from tests.factories.photos import create_cover_photo
-
-
-@pytest.fixture
-def pet(owner):
-    return create_pet(owner)
 
 
 def test_finder_message_appears_in_inbox_with_coordinates(client, owner_client, pet):
@@ -71,3 +65,29 @@ def test_thread_token_with_wrong_signature_returns_404(client, pet):
     thread_id, _ = contact_owner(client, pet.tag.code).json["threadToken"].split(".")
 
     assert client.get(f"/finder-threads/{thread_id}.{'A' * 43}").status_code == 404
+
+
+def test_finder_does_not_see_when_owner_read_message(client, owner_client, thread_token):
+    owner_client.post(f"/threads/{get_first_thread_id(owner_client)}/read")
+
+    assert client.get(f"/finder-threads/{thread_token}").json["messages"][0]["readAt"] is None
+
+
+def test_replay_does_not_reveal_when_owner_read_message(client, owner_client, pet):
+    message_id = contact_owner(client, pet.tag.code).json["message"]["id"]
+    owner_client.post(f"/threads/{get_first_thread_id(owner_client)}/read")
+
+    assert contact_owner(client, pet.tag.code, id=message_id).json["message"]["readAt"] is None
+
+
+def test_sighting_keeps_its_time_and_location(client, owner_client, pet):
+    contact_owner(client, pet.tag.code, seenAt="2024-05-01T09:30:00+01:00", seenLocation="Ash Road")
+
+    message = owner_client.get(f"/threads/{get_first_thread_id(owner_client)}").json["messages"][0]
+    assert (message["seenAt"], message["seenLocation"]) == ("2024-05-01T08:30:00Z", "Ash Road")
+
+
+def test_sighting_in_future_returns_422(client, pet):
+    response = contact_owner(client, pet.tag.code, seenAt="2999-01-01T00:00:00Z")
+
+    assert response.json["fields"] == {"seenAt": "That time is in the future"}

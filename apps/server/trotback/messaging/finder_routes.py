@@ -1,16 +1,19 @@
 from trotback.auth.current_session import find_current_user_id
 from trotback.database import db
-from trotback.messaging.models import Message
+from trotback.messaging.abuse_reports import create_abuse_report, delete_abuse_report
+from trotback.messaging.models import ParticipantRole, ThreadAbuseReport
 from trotback.messaging.schemas import (
     FinderMessageResponse,
     FinderThreadResponse,
     FinderTokenHeader,
     MessageCreateRequest,
     MessageResponse,
+    ThreadAbuseReportResponse,
 )
-from trotback.messaging.service import send_finder_message
+from trotback.messaging.service import mark_thread_read, send_finder_message
 from trotback.messaging.threads import (
     Finder,
+    build_finder_message,
     build_finder_thread,
     build_thread_token,
     get_thread_by_token,
@@ -34,7 +37,9 @@ def contact_owner(
     thread = open_thread(get_active_code(code), finder)
     message = send_finder_message(thread, body)
     db.session.commit()
-    return FinderMessageResponse(thread_token=build_thread_token(thread), message=message)
+    return FinderMessageResponse(
+        thread_token=build_thread_token(thread), message=build_finder_message(message)
+    )
 
 
 @blueprint.get("/finder-threads/<thread_token>")
@@ -47,8 +52,33 @@ def get_finder_thread(thread_token: str) -> FinderThreadResponse:
 @blueprint.post("/finder-threads/<thread_token>/messages")
 @blueprint.input(MessageCreateRequest, arg_name="body")
 @blueprint.output(MessageResponse, status_code=201)
-def send_finder_reply(thread_token: str, body: MessageCreateRequest) -> Message:
+def send_finder_reply(thread_token: str, body: MessageCreateRequest) -> MessageResponse:
     """Send another message in a finder's thread. Idempotent by id."""
     message = send_finder_message(get_thread_by_token(thread_token), body)
     db.session.commit()
-    return message
+    return build_finder_message(message)
+
+
+@blueprint.post("/finder-threads/<thread_token>/read")
+@blueprint.output({}, status_code=204)
+def mark_finder_thread_read(thread_token: str) -> None:
+    """Mark the owner's replies as read."""
+    mark_thread_read(get_thread_by_token(thread_token), ParticipantRole.FINDER)
+    db.session.commit()
+
+
+@blueprint.post("/finder-threads/<thread_token>/abuse-reports")
+@blueprint.output(ThreadAbuseReportResponse, status_code=201)
+def create_finder_abuse_report(thread_token: str) -> ThreadAbuseReport:
+    """Report the owner, which closes the thread for both participants. Idempotent."""
+    report = create_abuse_report(get_thread_by_token(thread_token), ParticipantRole.FINDER)
+    db.session.commit()
+    return report
+
+
+@blueprint.delete("/finder-threads/<thread_token>/abuse-reports")
+@blueprint.output({}, status_code=204)
+def delete_finder_abuse_report(thread_token: str) -> None:
+    """Undo the finder's report. A report by the owner keeps the thread closed."""
+    delete_abuse_report(get_thread_by_token(thread_token), ParticipantRole.FINDER)
+    db.session.commit()

@@ -1,14 +1,35 @@
-from sqlalchemy import func, select, true
-from sqlalchemy.orm import aliased
+"""Lists the threads in which a user is the owner or the finder."""
+
+from typing import NamedTuple
+
+from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy.orm import aliased, selectinload
 
 from trotback.database import db
 from trotback.messaging.models import Message, ParticipantRole, Thread
-from trotback.messaging.schemas import InboxThreadResponse
+from trotback.messaging.schemas import (
+    InboxFinderThreadResponse,
+    InboxThreadResponse,
+    MessageResponse,
+)
+from trotback.messaging.threads import build_finder_message, build_thread_token
 from trotback.pets.models import Pet
+from trotback.public_profiles.codes import find_active_code
+from trotback.public_profiles.service import build_photo_path
+
+REDACTED_TEXT = {"body": "", "sender_name": None, "contact_shared": None, "seen_location": None}
 
 
-def list_inbox_threads(*, owner_id: str) -> list[InboxThreadResponse]:
-    """Return the threads about the owner's pets, most recent message first, in one query."""
+class ThreadSummary(NamedTuple):
+    thread: Thread
+    last_message: Message
+    unread_count: int
+    is_closed: bool
+
+
+def list_thread_summaries(
+    viewer_role: ParticipantRole, thread_filter: ColumnElement[bool]
+) -> list[ThreadSummary]:
     last_message = aliased(
         Message,
         select(Message)
@@ -17,27 +38,61 @@ def list_inbox_threads(*, owner_id: str) -> list[InboxThreadResponse]:
         .limit(1)
         .lateral(),
     )
-    unread_count_query = select(func.count()).where(
+    unread_count = select(func.count()).where(
         Message.thread_id == Thread.id,
-        Message.sender_role == ParticipantRole.FINDER,
+        Message.sender_role != viewer_role,
         Message.read_at.is_(None),
     )
     rows = db.session.execute(
-        select(Thread, Pet.name, last_message, unread_count_query.scalar_subquery())
+        select(Thread, last_message, unread_count.scalar_subquery(), Thread.abuse_reports.any())
         .join(Thread.pet)
         .join(last_message, true())
-        .where(Pet.owner_id == owner_id)
-        .order_by(last_message.sent_at.desc())
+        .where(thread_filter)
+        .options(selectinload(Thread.pet))
     )
-    return [
-        InboxThreadResponse(
-            id=thread.id,
-            pet_id=thread.pet_id,
-            pet_name=pet_name,
-            source=thread.source,
-            finder_name=thread.finder_name,
-            last_message=message,
-            unread_count=unread_count,
-        )
-        for thread, pet_name, message, unread_count in rows
+    return [ThreadSummary(*row) for row in rows]
+
+
+def build_owner_item(summary: ThreadSummary) -> InboxThreadResponse:
+    thread = summary.thread
+    message = MessageResponse.model_validate(summary.last_message)
+    if message.is_quarantined:
+        message = message.model_copy(update=REDACTED_TEXT)
+    return InboxThreadResponse(
+        viewer_role="owner",
+        id=thread.id,
+        pet_id=thread.pet_id,
+        pet_name=thread.pet.name,
+        source=thread.source,
+        finder_name=thread.finder_name,
+        is_closed=summary.is_closed,
+        last_message=message,
+        unread_count=summary.unread_count,
+    )
+
+
+def build_finder_item(summary: ThreadSummary) -> InboxFinderThreadResponse:
+    thread = summary.thread
+    active_code = find_active_code(thread.public_code)
+    return InboxFinderThreadResponse(
+        viewer_role="finder",
+        id=thread.id,
+        thread_token=build_thread_token(thread),
+        pet_name=thread.pet.name,
+        species=thread.pet.species,
+        photo_path=build_photo_path(active_code) if active_code else None,
+        is_closed=summary.is_closed,
+        last_message=build_finder_message(summary.last_message),
+        unread_count=summary.unread_count,
+    )
+
+
+def list_inbox_threads(*, user_id: str) -> list[InboxThreadResponse | InboxFinderThreadResponse]:
+    """Return the user's threads, most recent message first."""
+    as_owner = list_thread_summaries(ParticipantRole.OWNER, Pet.owner_id == user_id)
+    as_finder = list_thread_summaries(ParticipantRole.FINDER, Thread.finder_user_id == user_id)
+    items: list[InboxThreadResponse | InboxFinderThreadResponse] = [
+        *map(build_owner_item, as_owner),
+        *map(build_finder_item, as_finder),
     ]
+    return sorted(items, key=lambda item: item.last_message.sent_at, reverse=True)

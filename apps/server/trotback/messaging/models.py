@@ -32,8 +32,24 @@ class Message(Base):
     contact_shared: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    # When and where the finder saw the pet, if not here and now.
+    seen_at: Mapped[datetime | None]
+    seen_location: Mapped[str | None]
+    is_quarantined: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]
+
+
+class ThreadAbuseReport(Base):
+    """Closes its thread for both participants until the reporter deletes it."""
+
+    __tablename__ = "thread_abuse_reports"
+
+    thread_id: Mapped[UUID] = mapped_column(
+        ForeignKey("threads.id", ondelete="CASCADE"), primary_key=True
+    )
+    reporter_role: Mapped[ParticipantRole] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class Thread(Base):
@@ -54,7 +70,17 @@ class Thread(Base):
     # The code that the finder last wrote through. They see the photo while it is active.
     public_code: Mapped[str]
     source: Mapped[ThreadSource]
+    owner_emailed_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     pet: Mapped[Pet] = relationship()
     messages: Mapped[list[Message]] = relationship(order_by=Message.sent_at, viewonly=True)
+    abuse_reports: Mapped[list[ThreadAbuseReport]] = relationship(viewonly=True)
+
+    @property
+    def reported_by(self) -> list[ParticipantRole]:
+        return [report.reporter_role for report in self.abuse_reports]
+
+    @property
+    def is_closed(self) -> bool:
+        return bool(self.abuse_reports)

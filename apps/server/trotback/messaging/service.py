@@ -2,13 +2,15 @@
 
 from sqlalchemy import update
 
-from trotback.accounts.models import User
 from trotback.clock import get_current_time
 from trotback.database import db
+from trotback.messaging.errors import ReplyContainsLinkError, ThreadClosedError
+from trotback.messaging.limits import consume_message_limits
+from trotback.messaging.links import contains_link
 from trotback.messaging.models import Message, ParticipantRole, Thread
+from trotback.messaging.notifications import notify_finder, notify_owner, publish_to_participants
 from trotback.messaging.schemas import MessageCreateRequest
-from trotback.notifications.models import NotificationCategory
-from trotback.notifications.outbox import Notification, enqueue_push
+from trotback.messaging.threads import lock_pet_threads
 from trotback.realtime.events import publish_thread_change
 from trotback.sync.service import find_replayed_row
 
@@ -23,33 +25,41 @@ def find_replayed_message(
     )
 
 
-def notify_owner(thread: Thread) -> None:
-    notification = Notification(
-        category=NotificationCategory.MESSAGES,
-        title=f"New message about {thread.pet.name}",
-        body="Open Trotback to read it and reply.",
-        data={"type": "message", "threadId": str(thread.id)},
-    )
-    enqueue_push(notification, User.id == thread.pet.owner_id)
+def check_thread_is_open(thread: Thread) -> None:
+    if thread.is_closed:
+        raise ThreadClosedError(f"Thread with id={thread.id} has an abuse report")
 
 
 def send_finder_message(thread: Thread, body: MessageCreateRequest) -> Message:
+    """Store a message within the rate limits, in quarantine if it contains a link."""
+    lock_pet_threads(thread.pet_id)
     if message := find_replayed_message(thread, body, ParticipantRole.FINDER):
         return message
+    check_thread_is_open(thread)
+    consume_message_limits(thread)
+    texts = (body.body, body.sender_name, body.seen_location)
     message = Message(
-        **body.model_dump(by_alias=False), thread_id=thread.id, sender_role=ParticipantRole.FINDER
+        **body.model_dump(by_alias=False),
+        thread_id=thread.id,
+        sender_role=ParticipantRole.FINDER,
+        is_quarantined=any(contains_link(text) for text in texts if text),
     )
     db.session.add(message)
-    thread.finder_name = body.sender_name or thread.finder_name
+    if body.sender_name and not message.is_quarantined:
+        thread.finder_name = body.sender_name
     notify_owner(thread)
-    publish_thread_change(thread.id, user_id=thread.pet.owner_id)
+    publish_to_participants(thread)
     return message
 
 
 def send_owner_message(thread: Thread, body: MessageCreateRequest) -> Message:
     """Store a reply that carries the pet's name and nothing about the owner."""
+    lock_pet_threads(thread.pet_id)
     if message := find_replayed_message(thread, body, ParticipantRole.OWNER):
         return message
+    check_thread_is_open(thread)
+    if contains_link(body.body):
+        raise ReplyContainsLinkError(f"body of message with id={body.id} contains a link")
     message = Message(
         id=body.id,
         thread_id=thread.id,
@@ -58,7 +68,8 @@ def send_owner_message(thread: Thread, body: MessageCreateRequest) -> Message:
         body=body.body,
     )
     db.session.add(message)
-    publish_thread_change(thread.id, user_id=thread.pet.owner_id)
+    notify_finder(thread)
+    publish_to_participants(thread)
     return message
 
 
@@ -72,4 +83,7 @@ def mark_thread_read(thread: Thread, reader_role: ParticipantRole) -> None:
         )
         .values(read_at=get_current_time())
     )
-    publish_thread_change(thread.id, user_id=thread.pet.owner_id)
+    # An event for the other participant would reveal the time of reading.
+    is_owner = reader_role == ParticipantRole.OWNER
+    if reader_id := thread.pet.owner_id if is_owner else thread.finder_user_id:
+        publish_thread_change(thread.id, user_id=reader_id)

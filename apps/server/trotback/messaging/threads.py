@@ -10,9 +10,10 @@ from sqlalchemy import select
 from trotback.database import acquire_transaction_lock, db
 from trotback.dependencies import get_settings
 from trotback.messaging.errors import ThreadNotFoundError
-from trotback.messaging.models import Thread
-from trotback.messaging.schemas import FinderThreadResponse
-from trotback.pets.models import Pet
+from trotback.messaging.limits import count_remaining_messages
+from trotback.messaging.models import Message, ParticipantRole, Thread
+from trotback.messaging.schemas import FinderThreadResponse, MessageResponse
+from trotback.pets.models import Pet, PetStatus
 from trotback.public_profiles.codes import ActiveCode, find_active_code
 from trotback.public_profiles.service import build_photo_path
 from trotback.tokens import hash_token
@@ -35,10 +36,15 @@ def find_finder_thread(pet: Pet, finder: Finder) -> Thread | None:
     return db.session.scalar(select(Thread).filter_by(pet_id=pet.id, **finder.thread_key))
 
 
+def lock_pet_threads(pet_id: UUID) -> None:
+    """Serialize writes to the pet's threads. Each writer takes this lock before any other."""
+    acquire_transaction_lock(f"threads:{pet_id}")
+
+
 def open_thread(active_code: ActiveCode, finder: Finder) -> Thread:
     """Return the finder's one thread about the pet, creating it if there is none."""
     pet = active_code.pet
-    acquire_transaction_lock(f"threads:{pet.id}")
+    lock_pet_threads(pet.id)
     thread = find_finder_thread(pet, finder) or Thread(pet=pet, **finder.thread_key)
     thread.public_code = active_code.code
     thread.source = active_code.source
@@ -75,6 +81,14 @@ def get_thread_by_token(thread_token: str) -> Thread:
     return thread
 
 
+def build_finder_message(message: Message) -> MessageResponse:
+    """Omit the time at which the owner read `message`: it shows when they use their phone."""
+    response = MessageResponse.model_validate(message)
+    if message.sender_role == ParticipantRole.FINDER:
+        response.read_at = None
+    return response
+
+
 def build_finder_thread(thread: Thread) -> FinderThreadResponse:
     active_code = find_active_code(thread.public_code)
     thread_token = build_thread_token(thread)
@@ -86,5 +100,9 @@ def build_finder_thread(thread: Thread) -> FinderThreadResponse:
         pet_name=thread.pet.name,
         species=thread.pet.species,
         photo_path=build_photo_path(active_code) if active_code else None,
-        messages=thread.messages,
+        is_pet_lost=active_code is not None and thread.pet.status == PetStatus.LOST,
+        is_closed=thread.is_closed,
+        reported_by=thread.reported_by,
+        remaining_message_count=count_remaining_messages(thread),
+        messages=[build_finder_message(message) for message in thread.messages],
     )

@@ -41,6 +41,17 @@ def check_rate_limit(limit: RateLimit, subject: str) -> None:
         )
 
 
+def count_remaining_events(limit: RateLimit, subject: str) -> int:
+    """Return how many more events `limit` allows. Takes no lock, so the result is advisory."""
+    event_count = db.session.execute(
+        select(func.count()).where(
+            RateLimitEvent.key_hash == compute_keyed_hash(limit.name, subject),
+            RateLimitEvent.expires_at > get_current_time(),
+        )
+    ).scalar_one()
+    return max(limit.max_count - event_count, 0)
+
+
 def record_rate_limit_event(limit: RateLimit, subject: str) -> RateLimitEvent:
     event = RateLimitEvent(
         key_hash=compute_keyed_hash(limit.name, subject),

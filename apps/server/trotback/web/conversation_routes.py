@@ -1,13 +1,16 @@
 """The finder's private page for one thread."""
 
-from flask import Blueprint, Response, make_response, render_template, request
+from flask import Blueprint, Response, make_response, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
-from trotback.messaging.models import Thread
+from trotback.database import db
+from trotback.messaging.abuse_reports import create_abuse_report, delete_abuse_report
+from trotback.messaging.models import ParticipantRole, Thread
 from trotback.messaging.threads import build_finder_thread, get_thread_by_token
-from trotback.web.message_form import MessageForm, submit_message_form
+from trotback.web.message_form import MessageForm, find_unsent_message, submit_message_form
 
 blueprint = Blueprint("conversation_pages", __name__)
+blueprint.add_app_template_global(find_unsent_message)
 
 
 def render_conversation_page(thread: Thread, form: MessageForm) -> Response:
@@ -32,3 +35,17 @@ def send_reply(thread_token: str) -> ResponseReturnValue:
     if isinstance(result, MessageForm):
         return render_conversation_page(thread, result)
     return result
+
+
+@blueprint.post("/conversations/<thread_token>/report")
+def report_abuse(thread_token: str) -> ResponseReturnValue:
+    create_abuse_report(get_thread_by_token(thread_token), ParticipantRole.FINDER)
+    db.session.commit()
+    return redirect(url_for(".show_conversation", thread_token=thread_token), code=303)
+
+
+@blueprint.post("/conversations/<thread_token>/undo-report")
+def undo_abuse_report(thread_token: str) -> ResponseReturnValue:
+    delete_abuse_report(get_thread_by_token(thread_token), ParticipantRole.FINDER)
+    db.session.commit()
+    return redirect(url_for(".show_conversation", thread_token=thread_token), code=303)

@@ -35,3 +35,18 @@
   border-radius: 20px 20px 6px;
   color: var(--on-brand);
 }
+#thread-status:empty {
+  margin-top: -10px;
+}
+.advice {
+  padding-block: 4px;
+}
+.advice[open] {
+  padding-bottom: 14px;
+}
+.advice ul {
+  display: grid;
+  font-size: 0.875rem;
+  gap: 6px;
+  padding-left: 20px;
+}

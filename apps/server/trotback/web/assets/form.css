@@ -83,3 +83,78 @@ button:active {
   background-color: var(--brand);
   background-position: right;
 }
+[type='radio'] {
+  accent-color: var(--primary);
+  height: 20px;
+  width: 20px;
+}
+.field {
+  display: grid;
+  font-size: 0.875rem;
+  font-weight: 600;
+  gap: 4px;
+}
+.field > * {
+  font-size: 1rem;
+  font-weight: 400;
+}
+.field-error:empty {
+  display: none;
+}
+.button.tonal {
+  background: var(--surface-variant);
+  color: var(--text);
+  flex: auto;
+  font-size: 0.875rem;
+  min-height: 44px;
+}
+.text-link {
+  align-items: center;
+  color: var(--primary);
+  display: flex;
+  font-size: 0.875rem;
+  font-weight: 600;
+  gap: 8px;
+  justify-content: center;
+  min-height: 44px;
+  text-decoration: none;
+}
+summary {
+  cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+[open] > .switch-row svg:last-child {
+  rotate: 180deg;
+}
+#send-button:disabled svg {
+  display: none;
+}
+#send-button:disabled::before {
+  animation: spin 800ms linear infinite;
+  border: 2px solid;
+  border-radius: 50%;
+  border-top-color: transparent;
+  content: '';
+  height: 16px;
+  width: 16px;
+}
+@keyframes spin {
+  to {
+    rotate: 360deg;
+  }
+}
+/* Keeps Send on the profile's first screen, however much stands above it. */
+@media (min-height: 620px) {
+  html {
+    scroll-padding-bottom: 80px;
+  }
+  .contact-form .send-bar {
+    background: var(--surface);
+    bottom: 0;
+    margin: -6px 0;
+    padding: 6px 0;
+    position: sticky;
+  }
+}

@@ -44,7 +44,3 @@ for (const button of presetButtons) {
 }
 body.addEventListener('input', highlightPreset)
 shareLocation.addEventListener('change', requestLocation)
-form.addEventListener('submit', event => {
-  document.getElementById('send-error').hidden = navigator.onLine
-  if (!navigator.onLine) event.preventDefault()
-})

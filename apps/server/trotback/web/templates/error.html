@@ -6,4 +6,5 @@
   <span class="disc">{{ render_icon("other") }}</span>
   <h1>{{ message }}</h1>
 </div>
+{% include "unsent_message.html" %}
 {% endblock %}
