@@ -10,5 +10,6 @@ export class Tables {
   pets = new Map<string, Schemas['PetResponse']>()
   photos = new Map<string, Schemas['PhotoResponse']>()
   places = buildPlaces()
+  finderThreads = new Map<string, Schemas['FinderThreadResponse']>()
   threads = new Map<string, Schemas['ThreadResponse']>()
 }

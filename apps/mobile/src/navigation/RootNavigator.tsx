@@ -6,10 +6,12 @@ import { Portal } from 'react-native-paper'
 
 import { useIsModalOpen } from '@/hooks/use-modal-behavior'
 import { useSessionState } from '@/providers/SessionProvider'
+import { FinderThreadScreen } from '@/screens/FinderThreadScreen'
 import { PetDetailScreen } from '@/screens/PetDetailScreen'
 import { PetFormScreen } from '@/screens/PetFormScreen'
 import { PosterScreen } from '@/screens/PosterScreen'
 import { ReportLostScreen } from '@/screens/ReportLostScreen'
+import { ReplyNotificationScreen } from '@/screens/ReplyNotificationScreen'
 import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { ThreadScreen } from '@/screens/ThreadScreen'
@@ -53,6 +55,7 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="PetDetail" component={PetDetailScreen} />
                 <Stack.Screen name="Poster" component={PosterScreen} />
                 <Stack.Screen name="Thread" component={ThreadScreen} />
+                <Stack.Screen name="ReplyNotification" component={ReplyNotificationScreen} />
               </>
             ) : (
               <>
@@ -62,6 +65,7 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
               </>
             )}
+            <Stack.Screen name="FinderThread" component={FinderThreadScreen} />
           </Stack.Navigator>
         </View>
       </Portal.Host>

@@ -22,6 +22,8 @@ export type StackParamList = {
   PetDetail: { petId: string; tab?: PetTab }
   Poster: { petId: string }
   Thread: { threadId: string }
+  FinderThread: { threadToken: string }
+  ReplyNotification: { threadId: string }
 }
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation, type StackActionType } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { z } from 'zod'
 
@@ -6,8 +6,23 @@ import { useServices } from '@/providers/ServicesProvider'
 
 const pushDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), threadId: z.string() }),
+  z.object({ type: z.literal('reply'), threadId: z.string() }),
   z.object({ type: z.literal('pet'), petId: z.string() }),
+  z.object({ type: z.literal('vet_reminder'), petId: z.string() }),
 ])
+
+function buildTapAction(data: z.infer<typeof pushDataSchema>): StackActionType {
+  switch (data.type) {
+    case 'message':
+      return StackActions.push('Thread', { threadId: data.threadId })
+    case 'reply':
+      return StackActions.push('ReplyNotification', { threadId: data.threadId })
+    case 'pet':
+      return StackActions.push('PetDetail', { petId: data.petId })
+    case 'vet_reminder':
+      return StackActions.push('PetDetail', { petId: data.petId, tab: 'vet' })
+  }
+}
 
 /** Opens the screen that a tapped notification is about, on top of any form in progress. */
 export function useNotificationTaps(): void {
@@ -18,10 +33,7 @@ export function useNotificationTaps(): void {
     () =>
       push.subscribeToTaps(rawData => {
         const { data } = pushDataSchema.safeParse(rawData)
-        if (data?.type === 'message')
-          navigation.dispatch(StackActions.push('Thread', { threadId: data.threadId }))
-        if (data?.type === 'pet')
-          navigation.dispatch(StackActions.push('PetDetail', { petId: data.petId }))
+        if (data) navigation.dispatch(buildTapAction(data))
       }),
     [navigation, push]
   )

@@ -282,6 +282,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_pet_id"), "photos", ["pet_id"], unique=False)
     op.create_table(
+        "profile_abuse_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("public_code", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "offensive",
+                "personal_details",
+                "other",
+                name="profilereportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"],
+            ["pets.id"],
+            name=op.f("fk_profile_abuse_reports_pet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile_abuse_reports")),
+    )
+    op.create_index(
+        op.f("ix_profile_abuse_reports_pet_id"), "profile_abuse_reports", ["pet_id"], unique=False
+    )
+    op.create_table(
         "push_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -333,6 +364,7 @@ def upgrade() -> None:
             sa.Enum("tag", "listing", name="threadsource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("owner_emailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["finder_user_id"],
@@ -377,6 +409,9 @@ def upgrade() -> None:
         sa.Column("contact_shared", sa.Text(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("seen_location", sa.Text(), nullable=True),
+        sa.Column("is_quarantined", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -472,6 +507,23 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("report_id", "finder_token_hash", name=op.f("pk_tag_scans")),
+    )
+    op.create_table(
+        "thread_abuse_reports",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reporter_role",
+            sa.Enum("finder", "owner", name="participantrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_abuse_reports_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "reporter_role", name=op.f("pk_thread_abuse_reports")),
     )
     op.create_table(
         "vet_records",

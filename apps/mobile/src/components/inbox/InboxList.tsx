@@ -1,33 +1,49 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 
 import { PushPrompt } from '@/components/notifications/PushPrompt'
-import { PetAvatar } from '@/components/pets/PetAvatar'
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListEntrance,
-  ListGroup,
-  Skeleton,
-  Text,
-} from '@/components/ui'
+import { Button, EmptyState, ErrorState, Skeleton } from '@/components/ui'
 import { useInbox } from '@/hooks/api/use-inbox'
 import { usePets } from '@/hooks/api/use-pets'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { inboxText } from '@/i18n/inbox'
+import { buildInboxRows, type InboxRow } from '@/lib/messaging/inbox-rows'
 import { layout } from '@/theme'
 
+import { HelpedHeading, PetHeading } from './InboxHeadings'
 import { ThreadRow } from './ThreadRow'
+
+const AGE_UPDATE_INTERVAL_MS = 30_000
+
+function useCurrentTime(): Date {
+  const [now, setNow] = useState(() => new Date())
+  useEffect(() => {
+    const intervalId = setInterval(() => setNow(new Date()), AGE_UPDATE_INTERVAL_MS)
+    return () => clearInterval(intervalId)
+  }, [])
+  return now
+}
 
 export function InboxList(): ReactNode {
   const navigation = useNavigation()
   const { data: threads, error, refetch } = useInbox()
-  const { pets = [] } = usePets()
+  const { pets } = usePets()
+  const now = useCurrentTime()
   const refreshControl = usePullToRefresh(refetch)
+  const rows = useMemo(() => buildInboxRows(threads ?? []), [threads])
+
+  function renderRow({ item: row }: { item: InboxRow }): ReactElement {
+    switch (row.type) {
+      case 'petHeading':
+        return <PetHeading name={row.petName} pet={pets?.find(({ id }) => id === row.petId)} />
+      case 'helpedHeading':
+        return <HelpedHeading />
+      case 'thread':
+        return <ThreadRow thread={row.thread} isFirst={row.isFirst} isLast={row.isLast} now={now} />
+    }
+  }
 
   if (!threads && error) return <ErrorState error={error} onRetry={refetch} />
   if (!threads) return <Skeleton shape="disc" count={4} />
@@ -46,34 +62,17 @@ export function InboxList(): ReactNode {
       </EmptyState>
     )
   }
-
-  const petIds = [...new Set(threads.map(thread => thread.petId))]
   return (
     <FlashList
-      data={petIds.flatMap(petId => pets.filter(pet => pet.id === petId))}
-      keyExtractor={pet => pet.id}
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
       contentContainerStyle={layout.screenPadding}
+      // Anchoring the first visible row would put a new thread above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       ListFooterComponent={<PushPrompt explainsDenial />}
-      renderItem={({ item: pet, index }) => (
-        <ListEntrance index={index}>
-          <View style={layout.stack}>
-            <View style={layout.row}>
-              <PetAvatar pet={pet} />
-              <Text role="heading" variant="subtitle" style={layout.shrink}>
-                {pet.name}
-              </Text>
-            </View>
-            <ListGroup>
-              {threads
-                .filter(thread => thread.petId === pet.id)
-                .map(thread => (
-                  <ThreadRow key={thread.id} thread={thread} />
-                ))}
-            </ListGroup>
-          </View>
-        </ListEntrance>
-      )}
     />
   )
 }

@@ -1,24 +1,24 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { getResponseData } from '@/lib/api/client'
-import type { Schemas } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
+import type { InboxThread } from '@/lib/messages'
 import { useSession } from '@/providers/SessionProvider'
 
-export function useInbox(): UseQueryResult<Schemas['InboxThreadResponse'][]> {
+export function useInbox({ refetchOnMount = false } = {}): UseQueryResult<InboxThread[]> {
   const { api } = useSession()
   return useQuery({
     queryKey: queryKeys.inbox,
     queryFn: async () => (await getResponseData(api.GET('/inbox'))).items,
     // useLiveUpdates keeps it current, so a mounting pet card need not refetch it.
-    refetchOnMount: query => query.state.dataUpdatedAt === 0,
+    refetchOnMount: query => refetchOnMount || query.state.dataUpdatedAt === 0,
   })
 }
 
-/** Counts the unread messages about one pet, or all of them if `petId` is omitted. */
+/** Counts the unread messages about one of the user's pets, or all if `petId` is omitted. */
 export function useUnreadCount(petId?: string): number {
   const { data: threads = [] } = useInbox()
   return threads
-    .filter(thread => petId === undefined || thread.petId === petId)
+    .filter(thread => !petId || (thread.viewerRole === 'owner' && thread.petId === petId))
     .reduce((total, thread) => total + thread.unreadCount, 0)
 }

@@ -1,56 +1,97 @@
+import { useIsFocused } from '@react-navigation/native'
 import {
   useMutation,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
+import { useIsForeground, useIsOnline } from '@/hooks/use-connectivity'
 import { getResponseData } from '@/lib/api/client'
+import { hasErrorStatus } from '@/lib/api/errors'
 import type { Schemas } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
-import { useSession } from '@/providers/SessionProvider'
+import {
+  getViewerRole,
+  type FinderThread,
+  type Message,
+  type OwnerThread,
+  type Thread,
+} from '@/lib/messages'
+import { createThreadClient } from '@/lib/messaging/thread-client'
+import { useApi } from '@/providers/SessionProvider'
+import { showErrorToast } from '@/store/toast-store'
 
-type Thread = Schemas['ThreadResponse']
+const FINDER_POLL_INTERVAL_MS = 5000
 
-export function useThread(threadId: string): UseQueryResult<Thread> {
-  const { api } = useSession()
+export function useThread(threadId: string): UseQueryResult<OwnerThread> {
+  const api = useApi()
+  const params = { path: { thread_id: threadId } }
   return useQuery({
     queryKey: queryKeys.thread(threadId),
-    queryFn: () =>
-      getResponseData(
-        api.GET('/threads/{thread_id}', { params: { path: { thread_id: threadId } } })
-      ),
+    queryFn: () => getResponseData(api.GET('/threads/{thread_id}', { params })),
   })
 }
 
-export function useSendReply(
-  threadId: string
-): UseMutationResult<unknown, Error, Schemas['MessageCreateRequest']> {
-  const { api, queryClient } = useSession()
+/** Polls, because a thread that began without an account gets no socket events. */
+export function useFinderThread(threadToken: string): UseQueryResult<FinderThread> {
+  const api = useApi()
+  const params = { path: { thread_token: threadToken } }
+  return useQuery({
+    queryKey: queryKeys.finderThread(threadToken),
+    queryFn: () => getResponseData(api.GET('/finder-threads/{thread_token}', { params })),
+    refetchInterval: ({ state }) => !hasErrorStatus(state.error, 404) && FINDER_POLL_INTERVAL_MS,
+  })
+}
+
+export function useSendMessage(
+  thread: Thread
+): UseMutationResult<Message, Error, Schemas['MessageCreateRequest']> {
+  const client = createThreadClient(useApi(), thread)
+  const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: body =>
-      api.POST('/threads/{thread_id}/messages', {
-        params: { path: { thread_id: threadId } },
-        body,
-      }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.messaging }),
+    mutationFn: client.sendMessage,
+    // Shows the message at once, even if the refetch fails.
+    onSuccess: message =>
+      queryClient.setQueryData<Thread>(client.queryKey, (cached = thread) => ({
+        ...cached,
+        messages: [...cached.messages.filter(({ id }) => id !== message.id), message],
+      })),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.messaging }),
   })
 }
 
-/** Marks the thread as read whenever it shows a new message from the finder. */
+/** `mutate(true)` reports the thread, and `mutate(false)` undoes the viewer's report. */
+export function useSetAbuseReport(thread: Thread): UseMutationResult<unknown, Error, boolean> {
+  const client = createThreadClient(useApi(), thread)
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: isReported =>
+      isReported ? client.createAbuseReport() : client.deleteAbuseReport(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.messaging }),
+    onError: error => showErrorToast(error),
+  })
+}
+
+/** Marks the thread as read whenever the user sees a new message from the other participant. */
 export function useMarkThreadRead(thread: Thread): void {
-  const { api, queryClient } = useSession()
+  const client = createThreadClient(useApi(), thread)
+  const queryClient = useQueryClient()
+  const isFocused = useIsFocused()
+  const isForeground = useIsForeground()
+  const isOnline = useIsOnline()
   const { mutate: markRead } = useMutation({
-    mutationFn: () =>
-      api.POST('/threads/{thread_id}/read', { params: { path: { thread_id: thread.id } } }),
+    mutationFn: client.markRead,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.inbox }),
   })
   const lastUnreadId = thread.messages
-    .filter(({ from, readAt }) => from === 'finder' && !readAt)
+    .filter(({ from, readAt }) => from !== getViewerRole(thread) && !readAt)
     .at(-1)?.id
 
+  // A change of isOnline repeats a request that failed offline.
   useEffect(() => {
-    if (lastUnreadId) markRead()
-  }, [lastUnreadId, markRead])
+    if (lastUnreadId && isFocused && isForeground) markRead()
+  }, [isFocused, isForeground, isOnline, lastUnreadId, markRead])
 }

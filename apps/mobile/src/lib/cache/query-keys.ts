@@ -9,6 +9,7 @@ export const queryKeys = {
   inbox: ['messaging', 'inbox'],
   thread: (threadId: string) => ['messaging', 'thread', threadId],
   placeSuggestions: (text: string) => ['place-suggestions', text],
+  finderThread: (threadToken: string) => ['messaging', 'finder-thread', threadToken],
   pushPermission: ['push-permission'],
   pushRegistration: ['push-registration'],
 } as const

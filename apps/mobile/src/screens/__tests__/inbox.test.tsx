@@ -1,11 +1,10 @@
-import { insertThread } from '@dev/fakes/api/messaging'
+import { buildMessage, insertFinderThread, insertThread } from '@dev/fakes/api/messaging'
 import { insertPet } from '@dev/fakes/api/pets'
 import { FakeServices } from '@dev/fakes/services'
 import { screen } from '@testing-library/react-native'
 
 import {
   advanceTime,
-  fillField,
   pressButton,
   pressControl,
   renderApp,
@@ -54,13 +53,33 @@ test('reading a thread clears the badge', async () => {
   expect(screen.queryByRole('tab', { name: /unread/ })).not.toBeOnTheScreen()
 })
 
-test('a reply is shown as sent under the pet’s name', async () => {
-  await openThread()
+test('a lost pet’s group has the Lost pill', async () => {
+  insertThread(services.http.tables, insertPet(services.http.tables, { status: 'lost' }).id)
+  await renderApp(services)
 
-  await fillField('Write a reply', 'On my way')
-  await pressButton('Send')
+  await pressControl('tab', /Inbox/)
 
-  expect(screen.getByText('Sent as Biscuit')).toBeOnTheScreen()
+  expect(screen.getByText('Lost')).toBeOnTheScreen()
+})
+
+test('an owner’s reply to the user is listed under "Pets you helped with"', async () => {
+  const reply = buildMessage({ from: 'owner', body: 'On my way' })
+  insertFinderThread(services.http.tables, { messages: [reply] })
+  await renderApp(services)
+
+  await pressControl('tab', 'Inbox, 1 unread')
+
+  expect(screen.getByRole('heading', { name: 'Pets you helped with' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /Rufus, 1 unread, On my way/ })).toBeOnTheScreen()
+})
+
+test('only the visible rows of 1,000 threads are mounted', async () => {
+  for (let index = 0; index < 1000; index++) insertThread(services.http.tables, petId)
+  await renderApp(services)
+
+  await pressControl('tab', /Inbox/)
+
+  expect(screen.getAllByText('Sam · scanned the tag').length).toBeLessThan(50)
 })
 
 test('a notification that launched the app opens its thread', async () => {

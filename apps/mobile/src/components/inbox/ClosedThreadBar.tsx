@@ -1,0 +1,27 @@
+import Flag from 'lucide-react-native/icons/flag'
+import type { ReactNode } from 'react'
+
+import { BottomBar, Button, Notice } from '@/components/ui'
+import { useSetAbuseReport } from '@/hooks/api/use-thread'
+import { useAnnouncement } from '@/hooks/use-announcement'
+import { inboxText } from '@/i18n/inbox'
+import { getViewerRole, type Thread } from '@/lib/messages'
+
+export function ClosedThreadBar({ thread }: { thread: Thread }): ReactNode {
+  const report = useSetAbuseReport(thread)
+  useAnnouncement(inboxText.closed)
+  return (
+    <BottomBar>
+      <Notice icon={Flag} message={inboxText.closed} />
+      {thread.reportedBy.includes(getViewerRole(thread)) && (
+        <Button
+          isCompact
+          variant="outlined"
+          label={inboxText.undoReport}
+          isLoading={report.isPending}
+          onPress={() => report.mutate(false)}
+        />
+      )}
+    </BottomBar>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+
+import { ScreenHeader } from '@/components/ui'
+import { useMarkThreadRead } from '@/hooks/api/use-thread'
+import { inboxText } from '@/i18n/inbox'
+import type { FinderThread } from '@/lib/messages'
+
+import { ConversationLayout } from './ConversationLayout'
+import { FinderThreadAvatar } from './FinderThreadAvatar'
+import { MessageList } from './MessageList'
+import { PrivateLink } from './PrivateLink'
+import { ReplyComposer } from './ReplyComposer'
+import { ThreadMenu } from './ThreadMenu'
+import { WaitingAdvice } from './WaitingAdvice'
+
+export function FinderConversation({ thread }: { thread: FinderThread }): ReactNode {
+  useMarkThreadRead(thread)
+  const isAwaitingReply = !thread.isClosed && thread.messages.every(({ from }) => from === 'finder')
+
+  return (
+    <ConversationLayout>
+      <ScreenHeader
+        title={thread.petName}
+        subtitle={inboxText.finderSubtitle}
+        avatar={<FinderThreadAvatar thread={thread} />}
+        action={
+          <ThreadMenu thread={thread}>
+            <PrivateLink url={thread.url} />
+          </ThreadMenu>
+        }
+      />
+      <MessageList
+        thread={thread}
+        footer={isAwaitingReply ? <WaitingAdvice thread={thread} /> : undefined}
+      />
+      <ReplyComposer
+        thread={thread}
+        hint={thread.remainingMessageCount === 1 ? inboxText.lastMessageHint : undefined}
+      />
+    </ConversationLayout>
+  )
+}

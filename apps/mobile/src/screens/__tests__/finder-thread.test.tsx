@@ -1,0 +1,93 @@
+import { buildMessage, insertFinderThread } from '@dev/fakes/api/messaging'
+import { FakeServices } from '@dev/fakes/services'
+import { screen } from '@testing-library/react-native'
+
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@/__tests__/render-app'
+import type { FinderThread } from '@/lib/messages'
+
+let services: FakeServices
+beforeEach(() => {
+  services = new FakeServices()
+})
+
+async function openFinderThread(fields: Partial<FinderThread> = {}) {
+  const thread = insertFinderThread(services.http.tables, fields)
+  await renderApp(services)
+  await pressControl('tab', /Inbox/)
+  await pressButton(/Rufus/)
+  return thread
+}
+
+test('an unanswered thread gives advice for the species', async () => {
+  await openFinderThread({ species: 'cat' })
+
+  expect(screen.getByText(/a box with air holes/)).toBeOnTheScreen()
+})
+
+test('"Share link" shares the private link', async () => {
+  const thread = await openFinderThread()
+
+  await pressButton('Share link')
+
+  expect(services.sharing.sharedTexts).toEqual([thread.url])
+})
+
+test('a reply appears without a socket event', async () => {
+  const thread = await openFinderThread()
+  thread.messages.push(buildMessage({ from: 'owner', body: 'On my way' }))
+
+  await advanceTime(5000)
+
+  expect(screen.getByText('On my way')).toBeOnTheScreen()
+})
+
+test('a follow-up message is stored in the finder’s thread', async () => {
+  const thread = await openFinderThread()
+
+  await fillField('Write a reply', 'Now by the bandstand')
+  await pressButton('Send')
+
+  expect(thread.messages.at(-1)).toMatchObject({ from: 'finder', body: 'Now by the bandstand' })
+})
+
+test('a hint precedes the last allowed message', async () => {
+  await openFinderThread({ remainingMessageCount: 1 })
+
+  expect(screen.getByText(/one more message/)).toBeOnTheScreen()
+})
+
+test('a quarantined message says what to do', async () => {
+  await openFinderThread({ messages: [buildMessage({ isQuarantined: true })] })
+
+  expect(screen.getByText(/Send it again without the link/)).toBeOnTheScreen()
+})
+
+test('a report by the owner offers the finder no undo', async () => {
+  await openFinderThread({ isClosed: true, reportedBy: ['owner'] })
+
+  expect(screen.getByText('This conversation is closed')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Undo report' })).not.toBeOnTheScreen()
+})
+
+test('a reply notification opens the finder’s thread', async () => {
+  const thread = insertFinderThread(services.http.tables)
+  services.push.tapNotification({ type: 'reply', threadId: thread.id })
+
+  await renderApp(services)
+
+  expect(screen.getByRole('heading', { name: 'Rufus' })).toBeOnTheScreen()
+})
+
+test('a reply notification for a deleted thread says so', async () => {
+  services.push.tapNotification({ type: 'reply', threadId: crypto.randomUUID() })
+
+  await renderApp(services)
+
+  expect(screen.getByText('This conversation is no longer available')).toBeOnTheScreen()
+})
