@@ -34,7 +34,7 @@ def main() -> None:
     parser.add_argument(
         "--temporary",
         action="store_true",
-        help="listen on loopback only, with a database and media that are deleted on exit",
+        help="listen on loopback only, import only GB places, and delete all data on exit",
     )
     is_temporary = parser.parse_args().temporary
     port = DevSettings().port
@@ -52,7 +52,8 @@ def main() -> None:
             options = [f"--bind=127.0.0.1:{port}"]
         else:
             options = [f"--bind=0.0.0.0:{port}", "--workers=1", "--reload"]
-        if exit_code := start_module(stack, "dev.prepare").wait():
+        prepare_options = ["--country=GB"] if is_temporary else []
+        if exit_code := start_module(stack, "dev.prepare", *prepare_options).wait():
             sys.exit(exit_code)
         start_module(stack, "dev.worker")
         options += ["--log-level=error", "--graceful-timeout=1"]

@@ -15,8 +15,9 @@ def create_place(
     town = Town(
         id=next(town_ids),
         name=name,
+        district="",
         region=region,
-        region_keys=[build_search_key(region)],
+        area_keys=[build_search_key(region)],
         lat=lat,
         lng=lng,
         **ranking_columns,

@@ -14,11 +14,17 @@ STREET_SUFFIX_PATTERN = re.compile(
 STREET_PREFIX_PATTERN = re.compile(
     r"\b(rue|via|viale|calle|avenida|rua|(rue|avenue|boulevard|route|calle|avenida|rua) d[aeou])$"
 )
-# For these countries the table holds only the first part of a postcode, which is group 1.
+# For these countries the table holds only group 1 of a postcode as its key.
 POSTCODE_PATTERNS_BY_COUNTRY = {
+    "AZ": re.compile(r"az(\d{4})"),
+    "BR": re.compile(r"(\d{5})\d{3}"),
     "CA": re.compile(r"([a-z]\d[a-z])\d[a-z]\d"),
     "GB": re.compile(r"([a-z]{1,2}\d[a-z\d]?)\d[a-z]{2}"),
+    "HT": re.compile(r"ht(\d{4})"),
     "IE": re.compile(r"([a-z]\d[\dw])[a-z][a-z\d]{3}"),
+    "LU": re.compile(r"l(\d{4})"),
+    "LV": re.compile(r"lv(\d{4})"),
+    "MD": re.compile(r"md(\d{4})"),
     "MT": re.compile(r"([a-z]{3})\d{4}"),
     "NL": re.compile(r"(\d{4})[a-z]{2}"),
     "US": re.compile(r"(\d{5})\d{4}"),
@@ -58,6 +64,13 @@ def truncate_postcode_key(key: str, country_code: str) -> str:
     pattern = POSTCODE_PATTERNS_BY_COUNTRY.get(country_code)
     match = pattern.fullmatch(key) if pattern else None
     return match[1] if match else key
+
+
+def matches_postcode(phrase: Phrase, postcode_key: str, country_code: str) -> bool:
+    if phrase.key == postcode_key:
+        # "LS1 4" starts a postcode in LS1, and is not LS14.
+        return country_code != "GB" or len(phrase.word_indexes) == 1
+    return truncate_postcode_key(phrase.key, country_code) == postcode_key
 
 
 def list_postcode_keys(phrases: list[Phrase]) -> list[str]:

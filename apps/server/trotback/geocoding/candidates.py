@@ -6,7 +6,7 @@ from typing import Any, NamedTuple
 from sqlalchemy import Boolean, Row, any_, bindparam, or_, select
 
 from trotback.database import db
-from trotback.geocoding.address import Phrase, list_postcode_keys, truncate_postcode_key
+from trotback.geocoding.address import Phrase, list_postcode_keys, matches_postcode
 from trotback.geocoding.models import Postcode, Town, TownName
 from trotback.geocoding.search_keys import build_search_key
 
@@ -56,8 +56,8 @@ class Candidate(NamedTuple):
 def convert_town(town: Town | Row[Any]) -> Place:
     return Place(
         name=town.name,
-        area_names=(town.region,),
-        area_keys=tuple(town.region_keys),
+        area_names=(town.district, town.region),
+        area_keys=tuple(town.area_keys),
         country_code=town.country_code,
         lat=town.lat,
         lng=town.lng,
@@ -107,7 +107,7 @@ def list_postcode_candidates(phrases: list[Phrase]) -> list[Candidate]:
         Candidate(convert_postcode(row), phrase, is_exact=True)
         for row in db.session.execute(POSTCODE_STATEMENT, {"keys": keys}).all()
         for phrase in phrases
-        if row.key in (phrase.key, truncate_postcode_key(phrase.key, row.country_code))
+        if matches_postcode(phrase, row.key, row.country_code)
     ]
 
 

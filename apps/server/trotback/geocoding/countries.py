@@ -2,12 +2,10 @@
 
 import json
 from functools import cache
-from pathlib import Path
 
+from trotback.geocoding.data_files import COUNTRIES_PATH
 from trotback.geocoding.search_keys import build_search_key
 
-DATA_DIRECTORY = Path(__file__).parent / "data"
-COUNTRIES_PATH = DATA_DIRECTORY / "countries.json"
 
 
 @cache

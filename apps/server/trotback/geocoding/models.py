@@ -18,8 +18,9 @@ class Town(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     country_code: Mapped[str]
     name: Mapped[str]
+    district: Mapped[str]
     region: Mapped[str]
-    region_keys: Mapped[list[str]]
+    area_keys: Mapped[list[str]]
     lat: Mapped[float]
     lng: Mapped[float]
     population: Mapped[int]

@@ -1,6 +1,7 @@
 """Open to anonymous callers, since a finder can say where a pet was seen."""
 
 from trotback.geocoding import service
+from trotback.geocoding.commands import run_place_import
 from trotback.geocoding.schemas import (
     CoordinatesQuery,
     NearestPlaceResponse,
@@ -9,7 +10,8 @@ from trotback.geocoding.schemas import (
 )
 from trotback.routing import JsonBlueprint
 
-blueprint = JsonBlueprint("geocoding", __name__)
+blueprint = JsonBlueprint("geocoding", __name__, cli_group=None)
+blueprint.cli.add_command(run_place_import)
 
 
 @blueprint.get("/places")

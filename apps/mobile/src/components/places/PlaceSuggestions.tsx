@@ -1,16 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Search from 'lucide-react-native/icons/search'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
 
-import { Button, ListGroup, ListRow, Notice, Text } from '@/components/ui'
+import { ListGroup, ListRow, Notice, Text } from '@/components/ui'
+import { RetryNotice } from '@/components/ui/RetryNotice'
 import { usePlaceSuggestions } from '@/hooks/api/use-places'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useDebouncedValue } from '@/hooks/use-debounced-value'
-import { commonText } from '@/i18n/common'
 import { placesText } from '@/i18n/places'
-import { getErrorMessage } from '@/lib/api/errors'
 import type { Schemas } from '@/lib/api/types'
 
 const SEARCH_DEBOUNCE_MS = 200
@@ -27,18 +25,7 @@ export function PlaceSuggestions({ query, onSelect }: PlaceSuggestionsProps): Re
   const { data: places = [], error, isFetching, refetch } = usePlaceSuggestions(debouncedQuery)
   useAnnouncement(places.length > 0 ? placesText.suggestionCount(places.length) : undefined)
 
-  if (error)
-    return (
-      <>
-        <Notice role="alert" icon={CircleAlert} tone="error" message={getErrorMessage(error)} />
-        <Button
-          isCompact
-          variant="outlined"
-          label={commonText.tryAgain}
-          onPress={() => void refetch()}
-        />
-      </>
-    )
+  if (error) return <RetryNotice error={error} onRetry={refetch} />
   if (places.length > 0)
     return (
       <>

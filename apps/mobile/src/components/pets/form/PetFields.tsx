@@ -7,6 +7,7 @@ import { petText } from '@/i18n/pets'
 import type { PublicField } from '@/lib/pets/public-fields'
 
 import { AgeField } from './AgeField'
+import { BreedField } from './BreedField'
 import { PublicFieldSwitches, SexField, TemperamentField } from './ChoiceFields'
 import { CoverField } from './CoverField'
 import { SpeciesField } from './SpeciesField'
@@ -32,14 +33,7 @@ export function PetFields({ control }: PetFieldProps): ReactNode {
         returnKeyType="done"
       />
       <SpeciesField control={control} />
-      <FormTextField
-        control={control}
-        name="breed"
-        label={petFormText.breed}
-        hint={getVisibilityHint('breed')}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <BreedField control={control} hint={getVisibilityHint('breed')} />
       <AgeField control={control} />
       <SexField control={control} />
       <FormTextField

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+
+import { ErrorState, ListEntrance, Skeleton } from '@/components/ui'
+import { RetryNotice } from '@/components/ui/RetryNotice'
+import { useNearbyReports, type NearbyFilter } from '@/hooks/api/use-nearby-reports'
+import { useDistanceUnit } from '@/hooks/use-distance-unit'
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
+import { commonText } from '@/i18n/common'
+import { useServices } from '@/providers/ServicesProvider'
+import { showErrorToast } from '@/store/toast-store'
+import { layout, spacing } from '@/theme'
+
+import { NearbyReportCard } from './NearbyReportCard'
+
+interface NearbyListProps {
+  filter: NearbyFilter
+  emptyState: ReactNode
+  onRefresh: () => void
+}
+
+export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): ReactNode {
+  const { links } = useServices()
+  const distanceUnit = useDistanceUnit()
+  const query = useNearbyReports(filter)
+  const { data: reports, error, refetch, fetchNextPage } = query
+  const refreshControl = usePullToRefresh(() => {
+    onRefresh()
+    return refetch()
+  })
+
+  if (error && !reports?.length) return <ErrorState error={error} onRetry={refetch} />
+  if (!reports) return <Skeleton shape="thumbnail" count={4} />
+  if (reports.length === 0)
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
+        {emptyState}
+      </ScrollView>
+    )
+  return (
+    <>
+      {error && (
+        <View style={styles.error}>
+          <RetryNotice error={error} onRetry={query.isFetchNextPageError ? fetchNextPage : refetch} />
+        </View>
+      )}
+      <FlashList
+        data={reports}
+        keyExtractor={report => report.publicCode}
+        contentContainerStyle={layout.screenPadding}
+        refreshControl={refreshControl}
+        // The default would insert a new, nearer report above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => {
+          if (query.hasNextPage && !error) void fetchNextPage()
+        }}
+        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-label={commonText.loading} /> : null}
+        renderItem={({ item, index }) => (
+          <ListEntrance index={index}>
+            <NearbyReportCard
+              report={item} distanceUnit={distanceUnit}
+              onPress={() => void links.openInBrowser(item.url).catch(showErrorToast)}
+            />
+          </ListEntrance>
+        )}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+})

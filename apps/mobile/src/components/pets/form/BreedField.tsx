@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react'
+import { useController, useWatch } from 'react-hook-form'
+import { View } from 'react-native'
+
+import { Chip, FormTextField } from '@/components/ui'
+import { ChipScroller } from '@/components/ui/ChipScroller'
+import { petFormText } from '@/i18n/pet-form'
+import { suggestBreeds } from '@/lib/pets/breeds'
+
+import type { PetFieldProps } from './types'
+
+export function BreedField({ control, hint }: PetFieldProps & { hint: string }): ReactNode {
+  const { field } = useController({ control, name: 'breed' })
+  const species = useWatch({ control, name: 'species' })
+  const [isTyping, setIsTyping] = useState(false)
+  const suggestions = isTyping ? suggestBreeds(species, field.value) : []
+
+  function changeText(text: string): void {
+    field.onChange(text)
+    setIsTyping(true)
+  }
+
+  function selectBreed(breed: string): void {
+    field.onChange(breed)
+    setIsTyping(false)
+  }
+
+  return (
+    <View>
+      <FormTextField
+        control={control}
+        name="breed"
+        label={petFormText.breed}
+        hint={hint}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={changeText}
+      />
+      {suggestions.length > 0 && (
+        <ChipScroller>
+          {suggestions.map(breed => (
+            <Chip key={breed} label={breed} onPress={() => selectBreed(breed)} />
+          ))}
+        </ChipScroller>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,32 @@
+export const lostNearbyText = {
+  setupTitle: 'Where shall we look?',
+  setupMessage: 'See which pets are missing around you.',
+  areaTitle: 'Search area',
+  areaSummary: (town: string | null, radius: string) =>
+    `${town ?? 'My location'} · within ${radius}`,
+  changeArea: 'Change area',
+  where: 'Look around',
+  locationRequired: 'Use your location or choose a place',
+  radius: 'Show pets within',
+  applyArea: 'Show lost pets',
+  stalePosition: 'We couldn’t find your location, so this is your last known area.',
+  speciesFilter: 'Species',
+  allSpecies: 'All',
+  species: {
+    dog: 'Dogs',
+    cat: 'Cats',
+    bird: 'Birds',
+    rabbit: 'Rabbits',
+    reptile: 'Reptiles',
+    other: 'Other pets',
+  },
+  ownPet: 'Your pet',
+  nearArea: (town: string) => `Near ${town}`,
+  distanceToCentre: (distance: string) => `${distance} to centre`,
+  lostJustNow: 'Lost just now',
+  lostAgo: (duration: string) => `Lost ${duration} ago`,
+  emptyTitle: 'Good news',
+  emptyMessage: (radius: string, pluralSpecies = 'pets') =>
+    `No ${pluralSpecies.toLowerCase()} are reported missing within ${radius}.`,
+  widenRadius: (radius: string) => `Look within ${radius}`,
+} as const
