@@ -4,6 +4,7 @@ from trotback.accounts import routes as account_routes
 from trotback.auth import routes as auth_routes
 from trotback.geocoding import routes as geocoding_routes
 from trotback.lost_reports import routes as lost_report_routes
+from trotback.lost_reports import nearby_routes
 from trotback.messaging import finder_routes, inbox_routes
 from trotback.notifications import routes as notification_routes
 from trotback.operations import routes as operations_routes
@@ -24,6 +25,7 @@ BLUEPRINTS = [
     geocoding_routes.blueprint,
     inbox_routes.blueprint,
     lost_report_routes.blueprint,
+    nearby_routes.blueprint,
     notification_routes.blueprint,
     operations_routes.blueprint,
     pet_routes.blueprint,

@@ -7,7 +7,10 @@ type NearbyReport = Schemas['NearbyReportResponse']
 
 const PAGE_SIZE = 30
 
-export function insertNearbyReport(tables: Tables, fields: Partial<NearbyReport> = {}): NearbyReport {
+export function insertNearbyReport(
+  tables: Tables,
+  fields: Partial<NearbyReport> = {}
+): NearbyReport {
   const publicCode = String(tables.nearbyReports.length).padStart(10, 'N')
   const report: NearbyReport = {
     publicCode,

@@ -1,6 +1,7 @@
 import { createAccountRoutes } from './account'
 import { createLostReportRoutes } from './lost-reports'
 import { createMessagingRoutes } from './messaging'
+import { createNearbyReportRoutes } from './nearby-reports'
 import { createPetRoutes } from './pets'
 import { createPhotoRoutes } from './photos'
 import { createPlaceRoutes } from './places'
@@ -12,6 +13,7 @@ export function createRoutes(tables: Tables): Routes {
     ...createAccountRoutes(tables),
     ...createLostReportRoutes(tables),
     ...createMessagingRoutes(tables),
+    ...createNearbyReportRoutes(tables),
     ...createPetRoutes(tables),
     ...createPhotoRoutes(tables),
     ...createPlaceRoutes(tables),

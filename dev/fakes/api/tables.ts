@@ -7,6 +7,7 @@ import { buildPlaces } from './places'
 export class Tables {
   account = buildAccount()
   pushTokens: string[] = []
+  nearbyReports: Schemas['NearbyReportResponse'][] = []
   pets = new Map<string, Schemas['PetResponse']>()
   photos = new Map<string, Schemas['PhotoResponse']>()
   places = buildPlaces()

@@ -37,7 +37,12 @@ function hasMoved(from: Coordinates, to: Coordinates): boolean {
 export function useSearchArea(): SearchAreaState {
   const navigation = useNavigation()
   const { cache, queryClient } = useSession()
-  const { mutate: requestLocation, reset: resetRequest, isError, isPending } = useDeviceLocationRequest()
+  const {
+    mutate: requestLocation,
+    reset: resetRequest,
+    isError,
+    isPending,
+  } = useDeviceLocationRequest()
   const { data: area = DEFAULT_AREA } = useQuery<SearchArea>({
     queryKey: queryKeys.searchArea,
     queryFn: skipToken,

@@ -5,6 +5,7 @@ import { useLiveUpdates } from '@/hooks/use-live-updates'
 import { usePushRegistration } from '@/hooks/use-push'
 import { AccountScreen } from '@/screens/AccountScreen'
 import { InboxScreen } from '@/screens/InboxScreen'
+import { LostNearbyScreen } from '@/screens/LostNearbyScreen'
 import { MyPetsScreen } from '@/screens/MyPetsScreen'
 
 import { TabBar } from './TabBar'
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="MyPets" component={MyPetsScreen} />
+      <Tabs.Screen name="LostNearby" component={LostNearbyScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>

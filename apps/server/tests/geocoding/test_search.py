@@ -42,6 +42,23 @@ def test_complete_name_outranks_prefix_of_larger_town(client):
     assert search_labels(client, "ware")[0] == "Ware, England, United Kingdom"
 
 
+def test_street_name_is_not_suggested_as_town(client):
+    for name in ("London", "Street", "Leeds"):
+        create_place(name)
+
+    assert search_labels(client, "1 London Street, Leeds") == ["Leeds, England, United Kingdom"]
+
+
+def test_town_in_device_country_follows_best_match(client):
+    create_place("London")
+    create_place("Hyde Park", region="Utah", country_code="US")
+    create_place("Hyde Park", region="Vermont", country_code="US")
+
+    labels = search_labels(client, "Hyde Park, London", country="GB")
+
+    assert labels[1] == "London, England, United Kingdom"
+
+
 @pytest.mark.parametrize("text", ["%", "___", "🐕", "Atlantis"])
 def test_search_without_match_returns_no_items(client, text):
     create_place("Leeds")

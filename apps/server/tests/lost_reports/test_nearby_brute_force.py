@@ -19,7 +19,8 @@ def compute_distance_km(lat, lng, report):
     lat_term = math.sin(math.radians(report.public_lat - lat) / 2) ** 2
     lng_term = math.sin(math.radians(report.public_lng - lng) / 2) ** 2
     cosines = math.cos(math.radians(lat)) * math.cos(math.radians(report.public_lat))
-    return 2 * 6371 * math.asin(math.sqrt(lat_term + cosines * lng_term))
+    # Longitudes 180 and -180, or any two at a pole, are one point and must tie.
+    return round(2 * 6371 * math.asin(math.sqrt(lat_term + cosines * lng_term)), 6)
 
 
 def generate_position(random, center_lat, center_lng):

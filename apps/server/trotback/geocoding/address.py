@@ -7,12 +7,14 @@ from trotback.geocoding.search_keys import join_words, split_words
 
 MAX_WORD_COUNT = 20
 MAX_PHRASE_WORD_COUNT = 7
-STREET_SUFFIX_PATTERN = re.compile(
-    r"(road|rd|street|st|avenue|ave|lane|ln|drive|dr|way|close|crescent|terrace|place|square"
-    r"|court|gardens|boulevard|blvd|highway|hwy|strasse|str)\b"
-)
+STREET_SUFFIXES = {
+    "ave", "avenue", "blvd", "boulevard", "close", "court", "crescent", "dr", "drive", "gardens",
+    "highway", "hwy", "lane", "ln", "place", "rd", "road", "square", "st", "str", "strasse",
+    "street", "terrace", "way",
+}  # fmt: skip
 STREET_PREFIX_PATTERN = re.compile(
-    r"\b(rue|via|viale|calle|avenida|rua|(rue|avenue|boulevard|route|calle|avenida|rua) d[aeou])$"
+    r"\b(the|rue|via|viale|calle|avenida|rua"
+    r"|(rue|avenue|boulevard|route|calle|avenida|rua) d[aeou])$"
 )
 # For these countries the table holds only group 1 of a postcode as its key.
 POSTCODE_PATTERNS_BY_COUNTRY = {
@@ -35,11 +37,20 @@ class Phrase(NamedTuple):
     """A run of consecutive words."""
 
     key: str
+    typed_length: int
     word_indexes: frozenset[int]
     # True if the phrase ends the text, so that the user may still be typing it.
     is_trailing: bool
-    # True for "London" in "London Road".
+    # True for each word of "London Road".
     is_street_name: bool
+
+
+def is_street_name(words: list[str], start: int, end: int) -> bool:
+    return bool(
+        STREET_PREFIX_PATTERN.search(" ".join(words[:start][-2:]))
+        or (end < len(words) and words[end] in STREET_SUFFIXES)
+        or (start > 0 and end == start + 1 and words[start] in STREET_SUFFIXES)
+    )
 
 
 def list_phrases(text: str) -> list[Phrase]:
@@ -47,12 +58,10 @@ def list_phrases(text: str) -> list[Phrase]:
     return [
         Phrase(
             key=join_words(words[start:end]),
+            typed_length=sum(map(len, words[start:end])),
             word_indexes=frozenset(range(start, end)),
             is_trailing=end == len(words),
-            is_street_name=bool(
-                STREET_PREFIX_PATTERN.search(" ".join(words[:start]))
-                or STREET_SUFFIX_PATTERN.match(" ".join(words[end:]))
-            ),
+            is_street_name=is_street_name(words, start, end),
         )
         for start in range(len(words))
         for end in range(start + 1, min(start + MAX_PHRASE_WORD_COUNT, len(words)) + 1)

@@ -3,7 +3,7 @@
 import sys
 from typing import Any, NamedTuple
 
-from sqlalchemy import Boolean, Row, any_, bindparam, or_, select
+from sqlalchemy import ARRAY, Row, Text, any_, bindparam, func, or_, select, true
 
 from trotback.database import db
 from trotback.geocoding.address import Phrase, list_postcode_keys, matches_postcode
@@ -13,24 +13,31 @@ from trotback.geocoding.search_keys import build_search_key
 MIN_PREFIX_LENGTH = 3
 # A shorter prefix matches some foreign spelling of most large cities.
 MIN_ALTERNATE_PREFIX_LENGTH = 5
-MAX_PREFIX_MATCH_COUNT = 30
+MAX_PREFIX_MATCH_COUNT = 20
 
 EXACT_NAME_STATEMENT = (
     select(Town.__table__, TownName.key)
     .join(TownName, TownName.town_id == Town.id)
     .where(TownName.key == any_(bindparam("keys")))
 )
+PREFIXES = func.unnest(bindparam("keys", type_=ARRAY(Text))).table_valued("key").render_derived()
 PREFIX_MATCHES = (
     select(TownName.town_id)
     .where(
-        TownName.key > bindparam("prefix"),
-        TownName.key < bindparam("upper_bound"),
-        or_(~TownName.is_alternate, bindparam("includes_alternates", type_=Boolean)),
+        TownName.key > PREFIXES.c.key,
+        TownName.key < PREFIXES.c.key.concat(chr(sys.maxunicode)),
+        or_(~TownName.is_alternate, func.length(PREFIXES.c.key) >= MIN_ALTERNATE_PREFIX_LENGTH),
     )
     .order_by(TownName.country_code != bindparam("country_code"), TownName.population.desc())
     .limit(MAX_PREFIX_MATCH_COUNT)
+    .lateral()
 )
-NAME_PREFIX_STATEMENT = select(Town.__table__).where(Town.id.in_(PREFIX_MATCHES))
+NAME_PREFIX_STATEMENT = (
+    select(Town.__table__, PREFIXES.c.key)
+    .select_from(PREFIXES)
+    .join(PREFIX_MATCHES, true())
+    .join(Town, Town.id == PREFIX_MATCHES.c.town_id)
+)
 POSTCODE_STATEMENT = select(Postcode.__table__).where(Postcode.key == any_(bindparam("keys")))
 
 
@@ -78,25 +85,19 @@ def convert_postcode(postcode: Row[Any]) -> Place:
     )
 
 
-def list_exact_name_candidates(phrases: list[Phrase]) -> list[Candidate]:
-    rows = db.session.execute(EXACT_NAME_STATEMENT, {"keys": [phrase.key for phrase in phrases]})
+def list_town_candidates(
+    phrases: list[Phrase], country_code: str | None, *, is_exact: bool
+) -> list[Candidate]:
+    keys = [phrase.key for phrase in phrases if not phrase.key.isdigit()]
+    statement = EXACT_NAME_STATEMENT if is_exact else NAME_PREFIX_STATEMENT
+    rows = db.session.connection().execute(statement, {"keys": keys, "country_code": country_code})
+    places = [(row.key, convert_town(row)) for row in rows.all()]
     return [
-        Candidate(convert_town(row), phrase, is_exact=True)
-        for row in rows.all()
+        Candidate(place, phrase, is_exact)
+        for key, place in places
         for phrase in phrases
-        if phrase.key == row.key
+        if phrase.key == key
     ]
-
-
-def list_name_prefix_candidates(phrase: Phrase, country_code: str | None) -> list[Candidate]:
-    parameters = {
-        "prefix": phrase.key,
-        "upper_bound": phrase.key + chr(sys.maxunicode),
-        "includes_alternates": len(phrase.key) >= MIN_ALTERNATE_PREFIX_LENGTH,
-        "country_code": country_code,
-    }
-    rows = db.session.execute(NAME_PREFIX_STATEMENT, parameters)
-    return [Candidate(convert_town(row), phrase, is_exact=False) for row in rows.all()]
 
 
 def list_postcode_candidates(phrases: list[Phrase]) -> list[Candidate]:
@@ -112,8 +113,13 @@ def list_postcode_candidates(phrases: list[Phrase]) -> list[Candidate]:
 
 
 def list_candidates(phrases: list[Phrase], country_code: str | None) -> list[Candidate]:
-    candidates = list_exact_name_candidates(phrases) + list_postcode_candidates(phrases)
-    for phrase in phrases:
-        if phrase.is_trailing and phrase.key.isalpha() and len(phrase.key) >= MIN_PREFIX_LENGTH:
-            candidates += list_name_prefix_candidates(phrase, country_code)
-    return candidates
+    prefixes = [
+        phrase
+        for phrase in phrases
+        if phrase.is_trailing and phrase.typed_length >= MIN_PREFIX_LENGTH
+    ]
+    return [
+        *list_town_candidates(phrases, country_code, is_exact=True),
+        *list_town_candidates(prefixes, country_code, is_exact=False),
+        *list_postcode_candidates(phrases),
+    ]

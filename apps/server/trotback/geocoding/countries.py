@@ -7,7 +7,6 @@ from trotback.geocoding.data_files import COUNTRIES_PATH
 from trotback.geocoding.search_keys import build_search_key
 
 
-
 @cache
 def load_country_names() -> dict[str, list[str]]:
     names_by_code: dict[str, list[str]] = json.loads(COUNTRIES_PATH.read_bytes())

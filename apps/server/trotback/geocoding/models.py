@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from sqlalchemy import Index, Text
+from sqlalchemy import Index, PrimaryKeyConstraint, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trotback.database import Base
@@ -27,9 +27,14 @@ class Town(Base):
 
 
 class TownName(Base):
-    """One spelling of a town. It repeats the ranking columns, so a prefix scan needs no join."""
+    """One spelling of a town. Its index holds the ranking columns, for prefix scans."""
 
     __tablename__ = "town_names"
+    __table_args__ = (
+        PrimaryKeyConstraint(
+            "key", "town_id", postgresql_include=["is_alternate", "country_code", "population"]
+        ),
+    )
 
     key: Mapped[SearchKey]
     town_id: Mapped[int] = mapped_column(primary_key=True)

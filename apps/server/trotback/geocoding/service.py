@@ -10,7 +10,7 @@ from trotback.geocoding.geometry import (
     build_distance_km_expression,
 )
 from trotback.geocoding.models import Town
-from trotback.geocoding.ranking import compute_rank
+from trotback.geocoding.ranking import rank_places
 from trotback.geocoding.schemas import PlaceResponse
 
 MAX_SUGGESTION_COUNT = 6
@@ -28,12 +28,10 @@ def build_place_response(place: Place) -> PlaceResponse:
 def search_places(text: str, country_code: str | None) -> list[PlaceResponse]:
     """Return the best matches for `text`, one for each label."""
     phrases = list_phrases(text)
-    candidates = list_candidates(phrases, country_code)
-    candidates.sort(key=lambda item: compute_rank(item, phrases, country_code), reverse=True)
     places_by_label: dict[str, PlaceResponse] = {}
-    for candidate in candidates:
-        place = build_place_response(candidate.place)
-        places_by_label.setdefault(place.label, place)
+    for place in rank_places(list_candidates(phrases, country_code), phrases, country_code):
+        response = build_place_response(place)
+        places_by_label.setdefault(response.label, response)
         if len(places_by_label) == MAX_SUGGESTION_COUNT:
             break
     return list(places_by_label.values())

@@ -2,13 +2,26 @@
 
 from functools import cache
 
-from sqlalchemy import ColumnElement, Executable, Float, Subquery, any_, bindparam, case, func, select, text, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Float,
+    Subquery,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    text,
+    tuple_,
+)
 
 from trotback.geocoding.geometry import BoundingBox, build_distance_km_expression
 from trotback.lost_reports.models import LostReport
 from trotback.pets.models import Pet, PublicField, Species
 
 PAGE_SIZE = 30
+MM_PER_KM = 1e6
 
 
 @cache
@@ -22,7 +35,11 @@ def build_nearby_statement(
     search_radius_km = bindparam("search_radius_km", type_=Float)
     box = BoundingBox(south, north, west, east, crosses_antimeridian)
     position = (LostReport.public_lat, LostReport.public_lng)
-    distance_km = build_distance_km_expression(*position, lat, lng).label("distance_km")
+    # Rounding makes equal distances tie despite floating-point error, so that recency decides.
+    distance_mm = func.round(
+        build_distance_km_expression(*position, lat, lng) * MM_PER_KM, type_=Float
+    )
+    distance_km = (distance_mm / MM_PER_KM).label("distance_km")
     # Sorting before the join lets PostgreSQL read pets only until the page is full.
     reports = (
         select(

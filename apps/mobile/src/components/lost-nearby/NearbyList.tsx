@@ -43,7 +43,10 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
     <>
       {error && (
         <View style={styles.error}>
-          <RetryNotice error={error} onRetry={query.isFetchNextPageError ? fetchNextPage : refetch} />
+          <RetryNotice
+            error={error}
+            onRetry={query.isFetchNextPageError ? fetchNextPage : refetch}
+          />
         </View>
       )}
       <FlashList
@@ -56,11 +59,14 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
         onEndReached={() => {
           if (query.hasNextPage && !error) void fetchNextPage()
         }}
-        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-label={commonText.loading} /> : null}
+        ListFooterComponent={
+          query.isFetchingNextPage ? <ActivityIndicator aria-label={commonText.loading} /> : null
+        }
         renderItem={({ item, index }) => (
           <ListEntrance index={index}>
             <NearbyReportCard
-              report={item} distanceUnit={distanceUnit}
+              report={item}
+              distanceUnit={distanceUnit}
               onPress={() => void links.openInBrowser(item.url).catch(showErrorToast)}
             />
           </ListEntrance>

@@ -40,7 +40,11 @@ function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNo
   )
 }
 
-export function NearbyReportCard({ report, distanceUnit, onPress }: NearbyReportCardProps): ReactNode {
+export function NearbyReportCard({
+  report,
+  distanceUnit,
+  onPress,
+}: NearbyReportCardProps): ReactNode {
   const { http } = useServices()
   const { photoPath, areaLabel } = report
   const source = photoPath ? { uri: `${http.baseUrl}${photoPath}?w=${PHOTO_WIDTH}` } : null
@@ -60,7 +64,9 @@ export function NearbyReportCard({ report, distanceUnit, onPress }: NearbyReport
           <Pill label={distanceLabel} />
         </View>
         <Text variant="small" color="onSurfaceVariant" numberOfLines={2} style={styles.species}>
-          {report.isOwnPet && <Text variant="label" color="primary">{`${lostNearbyText.ownPet} · `}</Text>}
+          {report.isOwnPet && (
+            <Text variant="label" color="primary">{`${lostNearbyText.ownPet} · `}</Text>
+          )}
           {joinDetails(formatSpecies(report), report.breed)}
         </Text>
         {areaLabel && <DetailLine icon={MapPin} text={lostNearbyText.nearArea(areaLabel)} />}

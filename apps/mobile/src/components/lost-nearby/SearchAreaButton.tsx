@@ -17,7 +17,11 @@ interface SearchAreaButtonProps {
   onPress: () => void
 }
 
-export function SearchAreaButton({ location, radiusKm, onPress }: SearchAreaButtonProps): ReactNode {
+export function SearchAreaButton({
+  location,
+  radiusKm,
+  onPress,
+}: SearchAreaButtonProps): ReactNode {
   const unit = useDistanceUnit()
   return (
     <PressableScale

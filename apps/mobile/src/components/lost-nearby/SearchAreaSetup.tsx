@@ -17,7 +17,9 @@ export function SearchAreaSetup({ onChange }: SearchAreaSetupProps): ReactNode {
         <Text role="heading" variant="title">
           {lostNearbyText.setupTitle}
         </Text>
-        <Text variant="small" color="onSurfaceVariant">{lostNearbyText.setupMessage}</Text>
+        <Text variant="small" color="onSurfaceVariant">
+          {lostNearbyText.setupMessage}
+        </Text>
       </View>
       <LocationPicker requestsLocationOnMount value={null} onChange={onChange} />
     </FormScrollView>

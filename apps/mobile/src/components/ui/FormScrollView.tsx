@@ -11,6 +11,9 @@ import { layout, spacing } from '@/theme'
 
 import { BottomBar } from './BottomBar'
 
+// Keeps the hint and the first suggestion of a focused input above the keyboard.
+const SPACE_BELOW_INPUT = 96
+
 export const RevealErrorContext = createContext<((field: View) => void) | null>(null)
 
 interface FormScrollViewProps {
@@ -49,7 +52,7 @@ export function FormScrollView({
     <RevealErrorContext.Provider value={revealError}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + SPACE_BELOW_INPUT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={!footer && { paddingBottom: insets.bottom }}
       >

@@ -12,7 +12,13 @@ import { IconButton } from './IconButton'
 import { Notice } from './Notice'
 
 /** A failed request beside content that stays usable. */
-export function RetryNotice({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+export function RetryNotice({
+  error,
+  onRetry,
+}: {
+  error: unknown
+  onRetry: () => unknown
+}): ReactNode {
   const message = getErrorMessage(error)
   useAnnouncement(message)
   return (

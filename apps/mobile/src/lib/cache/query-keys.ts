@@ -8,6 +8,8 @@ export const queryKeys = {
   messaging: ['messaging'],
   inbox: ['messaging', 'inbox'],
   thread: (threadId: string) => ['messaging', 'thread', threadId],
+  nearbyReports: (filter: object) => ['nearby-reports', filter],
+  searchArea: ['search-area'],
   placeSuggestions: (text: string) => ['place-suggestions', text],
   finderThread: (threadToken: string) => ['messaging', 'finder-thread', threadToken],
   pushPermission: ['push-permission'],
@@ -15,4 +17,10 @@ export const queryKeys = {
 } as const
 
 /** Queries whose key starts with one of these stay readable offline and after a restart. */
-export const PERSISTED_KEY_ROOTS: readonly unknown[] = ['account', 'pets', 'pet', 'messaging']
+export const PERSISTED_KEY_ROOTS: readonly unknown[] = [
+  'account',
+  'pets',
+  'pet',
+  'messaging',
+  'search-area',
+]

@@ -13,7 +13,9 @@ export const location: LocationService = {
   requestPermission: async () =>
     getPermissionStatus(await Location.requestForegroundPermissionsAsync()),
   getCurrentCoordinates: async () => {
-    const { coords } = (await Location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }))
+    const { coords } =
+      (await Location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??
+      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }))
     return { lat: coords.latitude, lng: coords.longitude }
   },
   // A region may also be a numeric area, such as 419 for Latin America.
