@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from sqlalchemy import Index, PrimaryKeyConstraint, Text
+from sqlalchemy import Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trotback.database import Base
@@ -27,20 +27,18 @@ class Town(Base):
 
 
 class TownName(Base):
-    """One spelling of a town. Its index holds the ranking columns, for prefix scans."""
+    """One spelling of a town.
+
+    The ranking columns are repeated in the primary key, so a prefix scan reads only that index.
+    """
 
     __tablename__ = "town_names"
-    __table_args__ = (
-        PrimaryKeyConstraint(
-            "key", "town_id", postgresql_include=["is_alternate", "country_code", "population"]
-        ),
-    )
 
     key: Mapped[SearchKey]
     town_id: Mapped[int] = mapped_column(primary_key=True)
-    is_alternate: Mapped[bool]
-    country_code: Mapped[str]
-    population: Mapped[int]
+    is_alternate: Mapped[bool] = mapped_column(primary_key=True)
+    country_code: Mapped[str] = mapped_column(primary_key=True)
+    population: Mapped[int] = mapped_column(primary_key=True)
 
 
 class Postcode(Base):

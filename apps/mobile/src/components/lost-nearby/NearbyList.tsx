@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native-paper'
 import { ErrorState, ListEntrance, Skeleton } from '@/components/ui'
 import { RetryNotice } from '@/components/ui/RetryNotice'
 import { useNearbyReports, type NearbyFilter } from '@/hooks/api/use-nearby-reports'
+import { useCurrentTime } from '@/hooks/use-current-time'
 import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { commonText } from '@/i18n/common'
@@ -24,6 +25,7 @@ interface NearbyListProps {
 export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): ReactNode {
   const { links } = useServices()
   const distanceUnit = useDistanceUnit()
+  const now = useCurrentTime()
   const query = useNearbyReports(filter)
   const { data: reports, error, refetch, fetchNextPage } = query
   const refreshControl = usePullToRefresh(() => {
@@ -66,6 +68,7 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
           <ListEntrance index={index}>
             <NearbyReportCard
               report={item}
+              now={now}
               distanceUnit={distanceUnit}
               onPress={() => void links.openInBrowser(item.url).catch(showErrorToast)}
             />

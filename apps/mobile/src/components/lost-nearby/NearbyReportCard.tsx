@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes'
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import type { LucideIcon } from 'lucide-react-native'
 import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -21,12 +21,13 @@ const PHOTO_WIDTH = 320
 interface NearbyReportCardProps {
   report: Schemas['NearbyReportResponse']
   distanceUnit: DistanceUnit
+  now: Date
   onPress: () => void
 }
 
-function formatTimeLost(lastSeenAt: string): string {
-  if (differenceInMinutes(new Date(), lastSeenAt) < 1) return lostNearbyText.lostJustNow
-  return lostNearbyText.lostAgo(formatDistanceToNowStrict(lastSeenAt, { roundingMethod: 'floor' }))
+function formatTimeLost(lastSeenAt: string, now: Date): string {
+  if (differenceInMinutes(now, lastSeenAt) < 1) return lostNearbyText.lostJustNow
+  return lostNearbyText.lostAgo(formatDistanceStrict(lastSeenAt, now, { roundingMethod: 'floor' }))
 }
 
 function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
@@ -43,6 +44,7 @@ function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNo
 export function NearbyReportCard({
   report,
   distanceUnit,
+  now,
   onPress,
 }: NearbyReportCardProps): ReactNode {
   const { http } = useServices()
@@ -70,7 +72,7 @@ export function NearbyReportCard({
           {joinDetails(formatSpecies(report), report.breed)}
         </Text>
         {areaLabel && <DetailLine icon={MapPin} text={lostNearbyText.nearArea(areaLabel)} />}
-        <DetailLine icon={Clock} text={formatTimeLost(report.lastSeenAt)} />
+        <DetailLine icon={Clock} text={formatTimeLost(report.lastSeenAt, now)} />
       </View>
     </Card>
   )
