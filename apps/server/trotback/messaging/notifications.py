@@ -3,7 +3,8 @@
 from dataclasses import replace
 from datetime import timedelta
 
-from sqlalchemy import or_, update
+from sqlalchemy import or_, select, update
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from trotback.accounts.models import User
 from trotback.clock import get_current_time
@@ -11,6 +12,7 @@ from trotback.database import db
 from trotback.messaging.models import Thread
 from trotback.notifications.models import NotificationCategory
 from trotback.notifications.outbox import Notification, enqueue_email, enqueue_push
+from trotback.pets.models import Pet
 from trotback.realtime.events import publish_thread_change
 
 MIN_EMAIL_INTERVAL = timedelta(hours=1)
@@ -26,6 +28,13 @@ def publish_to_participants(thread: Thread) -> None:
     publish_thread_change(thread.id, user_id=thread.pet.owner_id)
     if thread.finder_user_id:
         publish_thread_change(thread.id, user_id=thread.finder_user_id)
+
+
+def publish_pet_thread_changes(pet: Pet) -> None:
+    """Publish one of the pet's threads per finder: any event makes an app refetch its inbox."""
+    threads = select(Thread).where(Thread.pet_id == pet.id).ext(distinct_on(Thread.finder_user_id))
+    for thread in db.session.scalars(threads):
+        publish_to_participants(thread)
 
 
 def claim_owner_email(thread: Thread) -> bool:
