@@ -1,5 +1,6 @@
 import { PermissionDeniedError } from '@/services/permissions'
 import type {
+  PhotoFileError,
   PhotoFileService,
   PhotoOrigin,
   PhotoPickerService,
@@ -18,8 +19,12 @@ export class FakePhotoPicker implements PhotoPickerService {
 
 export class InMemoryPhotoFiles implements PhotoFileService {
   readonly uris = new Set<string>()
+  /** The error for each picked URI that cannot be stored. */
+  readonly errorsByUri = new Map<string, PhotoFileError>()
 
-  storePhoto(userId: string, photoId: string): Promise<void> {
+  storePhoto(userId: string, photoId: string, photo: PickedPhoto): Promise<void> {
+    const error = this.errorsByUri.get(photo.uri)
+    if (error) return Promise.reject(error)
     this.uris.add(this.getPhotoUri(userId, photoId))
     return Promise.resolve()
   }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/types'
+import { sortByIds } from '@/lib/photos/order'
 
 import type { Tables } from './tables'
 import { getRow, type Routes } from './types'
@@ -6,6 +7,7 @@ import { getRow, type Routes } from './types'
 type Photo = Schemas['PhotoResponse']
 
 export function insertPhoto(tables: Tables, petId: string, fields: Partial<Photo> = {}): Photo {
+  const sortIndexes = [...tables.photos.values()].map(({ sortIndex }) => sortIndex)
   const photo: Photo = {
     id: crypto.randomUUID(),
     petId,
@@ -14,7 +16,7 @@ export function insertPhoto(tables: Tables, petId: string, fields: Partial<Photo
     height: 1536,
     caption: null,
     album: null,
-    sortIndex: tables.photos.size,
+    sortIndex: Math.max(-1, ...sortIndexes) + 1,
     takenAt: null,
     uploadedAt: new Date().toISOString(),
     updatedAt: new Date().toISOString(),
@@ -25,14 +27,31 @@ export function insertPhoto(tables: Tables, petId: string, fields: Partial<Photo
 }
 
 export function createPhotoRoutes(tables: Tables): Routes {
+  const { photos } = tables
+
+  function listPhotos(petId: string): Photo[] {
+    return [...photos.values()]
+      .filter(photo => photo.petId === petId)
+      .sort((first, second) => first.sortIndex - second.sortIndex)
+  }
+
   return {
     '/pets/{pet_id}/photos': {
-      get: ({ path }) => ({
-        items: [...tables.photos.values()].filter(({ petId }) => petId === path.pet_id),
-      }),
+      get: ({ path }) => ({ items: listPhotos(path.pet_id) }),
       post: ({ path, body: { file, ...fields } }) =>
-        tables.photos.get(fields.id) ??
-        insertPhoto(tables, getRow(tables.pets, path.pet_id).id, fields),
+        photos.get(fields.id) ?? insertPhoto(tables, getRow(tables.pets, path.pet_id).id, fields),
+    },
+    '/pets/{pet_id}/photo-order': {
+      put: ({ path, body }) => ({
+        items: sortByIds(listPhotos(path.pet_id), body.photoIds).map((photo, sortIndex) =>
+          Object.assign(photo, { sortIndex })
+        ),
+      }),
+    },
+    '/photos/{photo_id}': {
+      patch: ({ path, body: { editedAt, ...fields } }) =>
+        Object.assign(getRow(photos, path.photo_id), fields, { updatedAt: editedAt }),
+      delete: ({ path }) => void photos.delete(getRow(photos, path.photo_id).id),
     },
   }
 }

@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { useServices } from '@/providers/ServicesProvider'
 import { useSession } from '@/providers/SessionProvider'
 
-import { useOutboxState } from './use-outbox'
+import { useUploadEntry } from './use-outbox'
 
 export type PhotoWidth = 160 | 320 | 640 | 1280 | 2048
 
@@ -15,11 +15,7 @@ export const THUMBNAIL_WIDTH = 640
 export function usePhotoSource(photoId: string | null, width: PhotoWidth): ImageSource | null {
   const { http, photoFiles } = useServices()
   const { api, userId } = useSession()
-  const isQueued = useOutboxState(({ entries }) =>
-    entries.some(
-      ({ operation }) => operation.type === 'uploadPhoto' && operation.photoId === photoId
-    )
-  )
+  const isQueued = useUploadEntry(photoId) !== undefined
 
   return useMemo(() => {
     if (!photoId) return null

@@ -9,4 +9,9 @@ export const photoText = {
     library:
       'Trotback needs access to your photos to add one. Allow it in Settings, or take a new photo.',
   },
+  fileErrors: {
+    unsupportedFormat: 'Photos must be JPEG, PNG or HEIC',
+    resizeFailed: 'The photo couldn’t be prepared. It may be damaged, or your phone may be full',
+    writeFailed: 'The photo couldn’t be saved. Free up some space on your phone',
+  },
 } as const

@@ -15,6 +15,7 @@ import { ReplyNotificationScreen } from '@/screens/ReplyNotificationScreen'
 import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
 import { SignInScreen } from '@/screens/SignInScreen'
 import { ThreadScreen } from '@/screens/ThreadScreen'
+import { UnsentChangesScreen } from '@/screens/UnsentChangesScreen'
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen'
 import { WelcomeScreen } from '@/screens/WelcomeScreen'
 import { layout, useAppTheme } from '@/theme'
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactNode {
               <>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="ReportLost" component={ReportLostScreen} />
+                <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
                 <Stack.Screen name="PetForm" component={PetFormScreen} />
                 <Stack.Screen name="PetDetail" component={PetDetailScreen} />
                 <Stack.Screen name="Poster" component={PosterScreen} />

@@ -18,6 +18,7 @@ export type StackParamList = {
   VerifyCode: { email: string; password?: string }
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   ReportLost: { petId: string }
+  UnsentChanges: undefined
   PetForm: { petId?: string }
   PetDetail: { petId: string; tab?: PetTab }
   Poster: { petId: string }

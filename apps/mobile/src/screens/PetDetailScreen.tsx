@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { GalleryTab } from '@/components/gallery/GalleryTab'
 import { PetHeader } from '@/components/pets/detail/PetHeader'
 import { PetOverview } from '@/components/pets/detail/PetOverview'
 import { PetTabs } from '@/components/pets/detail/PetTabs'
@@ -22,6 +23,7 @@ export function PetDetailScreen({ navigation, route }: ScreenProps<'PetDetail'>)
     <Screen>
       <PetHeader pet={pet} />
       {tabs}
+      {tab === 'gallery' && <GalleryTab pet={pet} />}
       {tab === 'qr' && <QrTab pet={pet} />}
     </Screen>
   )

@@ -4,6 +4,19 @@ export interface PickedPhoto {
   uri: string
   width: number
   height: number
+  mimeType?: string
+  /** ISO 8601. */
+  takenAt?: string
+}
+
+/** A picked photo cannot be prepared for upload. */
+export class PhotoFileError extends Error {
+  constructor(
+    readonly reason: 'unsupportedFormat' | 'resizeFailed' | 'writeFailed',
+    options?: ErrorOptions
+  ) {
+    super(`Cannot store the photo: reason=${reason}`, options)
+  }
 }
 
 export interface PhotoPickerService {
@@ -13,7 +26,7 @@ export interface PhotoPickerService {
 
 /** Holds each photo from the moment it is queued until the server confirms it. */
 export interface PhotoFileService {
-  /** Stores `photo` as a resized JPEG where the system does not purge it. */
+  /** Stores a resized JPEG where the system does not purge it. Rejects with PhotoFileError. */
   storePhoto: (userId: string, photoId: string, photo: PickedPhoto) => Promise<void>
   getPhotoUri: (userId: string, photoId: string) => string
   deletePhoto: (userId: string, photoId: string) => void

@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from dev.demo_data.lost_reports import create_demo_lost_reports
 from dev.demo_data.pets import create_demo_pets
+from dev.demo_data.photos import create_demo_galleries
 from dev.demo_data.threads import create_demo_threads
 from dev.demo_data.users import DEMO_NAMES_BY_EMAIL, create_demo_users
 from dev.demo_data.vet import create_demo_vet_data
@@ -18,6 +19,7 @@ def seed_demo_data() -> None:
     pets = create_demo_pets(users)
     create_demo_lost_reports(pets)
     create_demo_vet_data(pets)
+    create_demo_galleries(pets)
     create_demo_threads(pets)
     db.session.commit()
 

@@ -5,6 +5,7 @@ from PIL import Image
 from werkzeug.datastructures import FileStorage
 
 from trotback.database import db
+from trotback.photos.models import Photo, PhotoType
 from trotback.photos.schemas import PhotoUploadRequest
 from trotback.photos.uploads import store_photo
 
@@ -37,3 +38,13 @@ def create_cover_photo(pet, content=None):
     pet.cover_photo_id = photo.id
     db.session.commit()
     return photo
+
+
+def insert_photo_rows(pet, row_count):
+    """Insert rows that have no files, which is much faster than uploading."""
+    columns = {"pet_id": pet.id, "type": PhotoType.GALLERY, "width": 400, "height": 300}
+    db.session.add_all(
+        Photo(id=uuid4(), storage_key=uuid4().hex, sort_index=index, **columns)
+        for index in range(row_count)
+    )
+    db.session.commit()

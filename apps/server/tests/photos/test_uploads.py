@@ -5,14 +5,8 @@ import pytest
 import time_machine
 from PIL import ExifTags, Image
 
-from tests.factories.pets import create_pet
 from tests.factories.photos import decode_response_image, encode_image, upload_photo
 from trotback.photos.jobs import delete_scheduled_media
-
-
-@pytest.fixture
-def pet(owner):
-    return create_pet(owner)
 
 
 @pytest.fixture
@@ -91,3 +85,9 @@ def test_worker_keeps_file_of_committed_upload(owner_client, pet, media_store):
         delete_scheduled_media()
 
     assert len(media_store.files) == 1
+
+
+def test_upload_stores_album_and_capture_time(owner_client, pet):
+    photo = upload_photo(owner_client, pet, album="Été", takenAt="2024-03-01T09:30:00Z").json
+
+    assert (photo["album"], photo["takenAt"]) == ("Été", "2024-03-01T09:30:00Z")

@@ -9,6 +9,8 @@ from trotback.clock import get_current_time
 from trotback.database import Base
 from trotback.sync.models import EditableRow
 
+MAX_PHOTO_COUNT = 500
+
 
 class PhotoType(StrEnum):
     GALLERY = "gallery"

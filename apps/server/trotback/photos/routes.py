@@ -10,12 +10,15 @@ from trotback.photos.downloads import IMAGE_RESPONSE_DOCUMENTATION, build_photo_
 from trotback.photos.models import Photo
 from trotback.photos.schemas import (
     PhotoListResponse,
+    PhotoOrderRequest,
     PhotoResponse,
     PhotoSizeQuery,
+    PhotoUpdateRequest,
     PhotoUploadRequest,
 )
 from trotback.photos.uploads import store_photo
 from trotback.routing import JsonBlueprint
+from trotback.sync.service import apply_edit
 
 MAX_UPLOAD_BODY_BYTES = 16 * 1024 * 1024
 
@@ -48,6 +51,18 @@ def upload_photo(pet_id: UUID, body: PhotoUploadRequest) -> Photo:
     return photo
 
 
+@blueprint.put("/pets/<uuid:pet_id>/photo-order")
+@login_required
+@blueprint.input(PhotoOrderRequest, arg_name="body")
+@blueprint.output(PhotoListResponse)
+def reorder_photos(pet_id: UUID, body: PhotoOrderRequest) -> PhotoListResponse:
+    """Apply the order unless a later one exists. Unknown ids are ignored; unlisted ones go last."""
+    pet = get_owned_pet(pet_id, owner_id=get_current_user_id(), for_update=True)
+    photos = service.reorder_photos(pet, body)
+    db.session.commit()
+    return PhotoListResponse(items=photos)
+
+
 @blueprint.get("/photos/<uuid:photo_id>")
 @login_required
 @blueprint.input(PhotoSizeQuery, location="query", arg_name="query")
@@ -56,3 +71,24 @@ def get_photo(photo_id: UUID, query: PhotoSizeQuery) -> Response:
     """Return one of the user's photos."""
     photo = service.get_owned_photo(photo_id, owner_id=get_current_user_id())
     return build_photo_response(photo, query.w)
+
+
+@blueprint.patch("/photos/<uuid:photo_id>")
+@login_required
+@blueprint.input(PhotoUpdateRequest, arg_name="body")
+@blueprint.output(PhotoResponse)
+def update_photo(photo_id: UUID, body: PhotoUpdateRequest) -> Photo:
+    """Apply each given field that has no later edit, and return the current photo."""
+    photo = service.lock_owned_photo(photo_id, owner_id=get_current_user_id())
+    apply_edit(photo, body.get_changes(), body.edited_at)
+    db.session.commit()
+    return photo
+
+
+@blueprint.delete("/photos/<uuid:photo_id>")
+@login_required
+@blueprint.output({}, status_code=204)
+def delete_photo(photo_id: UUID) -> None:
+    """Delete a photo and its files. A pet whose cover it was is left without one."""
+    service.delete_photo(service.lock_owned_photo(photo_id, owner_id=get_current_user_id()))
+    db.session.commit()

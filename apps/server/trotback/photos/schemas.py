@@ -1,12 +1,17 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from apiflask.fields import UploadFile
 from pydantic import BaseModel, Field
 
 from trotback.photos.images import MAX_EDGE_PIXELS
-from trotback.photos.models import PhotoType
-from trotback.schemas import RequestSchema, ResponseSchema, Timestamp
+from trotback.photos.models import MAX_PHOTO_COUNT, PhotoType
+from trotback.schemas import RequestSchema, ResponseSchema, Text, Timestamp
+from trotback.sync.schemas import EditRequest
+
+Caption = Annotated[Text, Field(max_length=200)]
+AlbumName = Annotated[Text, Field(max_length=40)]
 
 
 class PhotoUploadRequest(RequestSchema):
@@ -14,6 +19,17 @@ class PhotoUploadRequest(RequestSchema):
     file: UploadFile
     type: PhotoType = PhotoType.GALLERY
     taken_at: Timestamp | None = None
+    album: AlbumName | None = None
+
+
+class PhotoUpdateRequest(EditRequest):
+    caption: Caption | None = None
+    album: AlbumName | None = None
+
+
+class PhotoOrderRequest(EditRequest):
+    # A client's list can also hold ids whose upload was rejected.
+    photo_ids: list[UUID] = Field(max_length=2 * MAX_PHOTO_COUNT)
 
 
 class PhotoSizeQuery(BaseModel):

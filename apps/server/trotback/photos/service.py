@@ -8,7 +8,8 @@ from trotback.pets.models import Pet
 from trotback.photos.deletions import schedule_media_deletion
 from trotback.photos.errors import PhotoNotFoundError
 from trotback.photos.models import Photo
-from trotback.sync.service import record_tombstone
+from trotback.photos.schemas import PhotoOrderRequest
+from trotback.sync.service import claim_field, record_tombstone
 
 
 def list_photos(pet: Pet) -> Sequence[Photo]:
@@ -26,6 +27,29 @@ def get_owned_photo(photo_id: UUID, *, owner_id: str) -> Photo:
     if photo is None:
         raise PhotoNotFoundError(f"No photo with id={photo_id} and owner_id={owner_id}")
     return photo
+
+
+def lock_owned_photo(photo_id: UUID, *, owner_id: str) -> Photo:
+    """Lock the photo's pet, as every write to a pet's rows does, then read the photo."""
+    db.session.execute(
+        select(Pet.id)
+        .join(Photo, Pet.id == Photo.pet_id)
+        .where(Photo.id == photo_id, Pet.owner_id == owner_id)
+        .with_for_update(of=Pet)
+    )
+    return get_owned_photo(photo_id, owner_id=owner_id)
+
+
+def reorder_photos(pet: Pet, body: PhotoOrderRequest) -> Sequence[Photo]:
+    """Return the photos in their resulting order. The caller holds a lock on `pet`."""
+    photos = list_photos(pet)
+    if not claim_field(pet, "photo_order", body.edited_at):
+        return photos
+    index_by_id = {photo_id: index for index, photo_id in enumerate(body.photo_ids)}
+    photos = sorted(photos, key=lambda photo: index_by_id.get(photo.id, len(body.photo_ids)))
+    for sort_index, photo in enumerate(photos):
+        photo.sort_index = sort_index
+    return photos
 
 
 def delete_photo(photo: Photo) -> None:

@@ -11,13 +11,12 @@ from trotback.photos.deletions import confirm_storage_key, reserve_storage_key
 from trotback.photos.downloads import ORIGINAL_FILE_NAME
 from trotback.photos.errors import ImageFileSizeError, MediaUnavailableError, PhotoLimitError
 from trotback.photos.images import sanitize_image
-from trotback.photos.models import Photo
+from trotback.photos.models import MAX_PHOTO_COUNT, Photo
 from trotback.photos.schemas import PhotoUploadRequest
 from trotback.sync.service import find_replayed_row
 from trotback.thread_pool import run_in_thread_pool
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
-MAX_PHOTO_COUNT = 500
 
 
 def allocate_sort_index(pet_id: UUID) -> int:

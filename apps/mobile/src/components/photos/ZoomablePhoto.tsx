@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 
 import { Icon, Text } from '@/components/ui'
-import { useIsOnline } from '@/hooks/use-connectivity'
+import { useOnResume } from '@/hooks/use-connectivity'
 import { THUMBNAIL_WIDTH, usePhotoSource } from '@/hooks/use-photo-source'
 import { photoText } from '@/i18n/photos'
 import { durations, layout, spacing } from '@/theme'
@@ -23,9 +23,13 @@ interface ZoomablePhotoProps {
 export function ZoomablePhoto({ photoId, label, onZoomChange }: ZoomablePhotoProps): ReactNode {
   const sources = [usePhotoSource(photoId, THUMBNAIL_WIDTH), usePhotoSource(photoId, 2048)]
   const { gesture, zoomStyle, handleLayout } = useZoom(onZoomChange)
-  const isOnline = useIsOnline()
   const [isLoaded, setIsLoaded] = useState(false)
   const [hasError, setHasError] = useState(false)
+  const [retryCount, setRetryCount] = useState(0)
+  useOnResume(() => {
+    if (hasError) setRetryCount(retryCount + 1)
+    setHasError(false)
+  })
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
@@ -38,8 +42,8 @@ export function ZoomablePhoto({ photoId, label, onZoomChange }: ZoomablePhotoPro
         >
           {sources.map((source, index) => (
             <Image
-              // A reconnect mounts the image again, which repeats a failed download.
-              key={`${index}-${isOnline}`}
+              // A new key mounts the image again, which repeats a failed download.
+              key={`${index}-${retryCount}`}
               source={source}
               accessibilityLabel=""
               contentFit="contain"

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { OutboxBanner } from '@/components/outbox/OutboxBanner'
 import { layout, spacing } from '@/theme'
 
 import { Text } from './Text'
 
-/** The large title of a main tab. `children` are its actions. */
+/** The large title of a main tab, above the offline banner. `children` are its actions. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
-    <View style={[layout.wrap, styles.header]}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.title}>
-        {title}
-      </Text>
-      {children}
-    </View>
+    <>
+      <View style={[layout.wrap, styles.header]}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      <OutboxBanner />
+    </>
   )
 }
 

@@ -1,4 +1,6 @@
 import { commonText } from '@/i18n/common'
+import { photoText } from '@/i18n/photos'
+import { PhotoFileError } from '@/services/photos'
 
 import type { Schemas } from './types'
 
@@ -17,6 +19,7 @@ export class NetworkError extends Error {}
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.body.message
+  if (error instanceof PhotoFileError) return photoText.fileErrors[error.reason]
   return error instanceof NetworkError ? commonText.offline : commonText.unexpectedError
 }
 

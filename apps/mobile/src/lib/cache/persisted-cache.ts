@@ -5,15 +5,22 @@ import type { UserStorage } from '@/lib/user-storage'
 import { PERSISTED_KEY_ROOTS } from './query-keys'
 
 const KEY_PREFIX = 'query:'
+// Equals no query's data, so the write after a failed one is never skipped.
+const UNKNOWN_DATA = Symbol('unknown data')
 
 interface StoredQuery {
   queryKey: QueryKey
   data: unknown
 }
 
+interface QueryWrite {
+  data: unknown
+  completion: Promise<void>
+}
+
 /** Mirrors the query cache to storage, one key per query, since Android limits a key's size. */
 export class PersistedCache {
-  private readonly storedDataByKey = new Map<string, unknown>()
+  private readonly lastWriteByKey = new Map<string, QueryWrite>()
   private unsubscribe?: () => void
 
   constructor(
@@ -25,7 +32,10 @@ export class PersistedCache {
   async start(): Promise<void> {
     for (const { queryKey, data } of await this.storage.listValues<StoredQuery>(KEY_PREFIX)) {
       this.queryClient.setQueryData(queryKey, data, { updatedAt: 0 })
-      this.storedDataByKey.set(KEY_PREFIX + hashKey(queryKey), data)
+      this.lastWriteByKey.set(KEY_PREFIX + hashKey(queryKey), {
+        data,
+        completion: Promise.resolve(),
+      })
     }
     this.unsubscribe = this.queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (type !== 'updated' && type !== 'removed') return
@@ -39,15 +49,36 @@ export class PersistedCache {
     this.unsubscribe = undefined
   }
 
-  /** Writes a change that the server confirmed, and resolves once it is stored. */
-  async updateQuery<T>(queryKey: QueryKey, update: (data: T | undefined) => T): Promise<void> {
+  getQueryData<T>(queryKey: QueryKey): T | undefined {
+    return this.queryClient.getQueryData<T>(queryKey)
+  }
+
+  /** Fetches the query unless it is cached. */
+  async ensureQuery<T>(query: { queryKey: QueryKey; queryFn: () => Promise<T> }): Promise<void> {
+    await this.queryClient.ensureQueryData(query)
+  }
+
+  /**
+   * Writes a change that the server confirmed, and resolves once it is stored.
+   * If `update` returns undefined, the query is left as it is.
+   */
+  async updateQuery<T>(
+    queryKey: QueryKey,
+    update: (data: T | undefined) => T | undefined
+  ): Promise<void> {
+    const wasCached = this.getQueryData(queryKey) !== undefined
     const filter = { queryKey, exact: true }
     const wasFetching = this.queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching'
     // A read that started before the change would overwrite it with older data.
     if (wasFetching) await this.queryClient.cancelQueries(filter)
     this.queryClient.setQueryData<T>(queryKey, update)
-    if (wasFetching) void this.queryClient.refetchQueries(filter)
+    // Without cached data, `update` can only have produced part of the query's result.
+    if (wasFetching || !wasCached) void this.queryClient.refetchQueries(filter)
     await this.persistQuery(queryKey)
+  }
+
+  invalidateQueries(keyPrefix: QueryKey): void {
+    void this.queryClient.invalidateQueries({ queryKey: keyPrefix })
   }
 
   removeQueries(keyPrefix: QueryKey): void {
@@ -60,10 +91,20 @@ export class PersistedCache {
     if (isStopped || !PERSISTED_KEY_ROOTS.includes(queryKey[0])) return
     const key = KEY_PREFIX + hashKey(queryKey)
     const data = this.queryClient.getQueryData(queryKey)
-    if (this.storedDataByKey.get(key) === data) return
+    const lastWrite = this.lastWriteByKey.get(key)
+    if (lastWrite?.data === data) return lastWrite?.completion
 
-    if (data === undefined) await this.storage.removeValues([key])
-    else await this.storage.setValues({ [key]: { queryKey, data } })
-    this.storedDataByKey.set(key, data)
+    const completion =
+      data === undefined
+        ? this.storage.removeValues([key])
+        : this.storage.setValues({ [key]: { queryKey, data } })
+    const write: QueryWrite = { data, completion }
+    this.lastWriteByKey.set(key, write)
+    try {
+      await completion
+    } catch (error) {
+      write.data = UNKNOWN_DATA
+      throw error
+    }
   }
 }

@@ -9,8 +9,6 @@ const KEY_PREFIX = 'outbox:'
 
 export interface OutboxState {
   entries: OutboxEntry[]
-  /** The entry that is being uploaded, and the fraction of it that is sent. */
-  progress: { sequence: number; fraction: number } | null
 }
 
 function getStorageKey({ sequence }: OutboxEntry): string {
@@ -19,13 +17,17 @@ function getStorageKey({ sequence }: OutboxEntry): string {
 
 /** The durable list of entries. Each change is stored before the state shows it. */
 export class OutboxQueue {
-  readonly store = createStore<OutboxState>(() => ({ entries: [], progress: null }))
+  readonly store = createStore<OutboxState>(() => ({ entries: [] }))
   private lastSequence = 0
 
   constructor(private readonly storage: UserStorage) {}
 
   get entries(): OutboxEntry[] {
     return this.store.getState().entries
+  }
+
+  findEntry(sequence: number): OutboxEntry | undefined {
+    return this.entries.find(entry => entry.sequence === sequence)
   }
 
   async restoreEntries(): Promise<void> {
@@ -48,14 +50,23 @@ export class OutboxQueue {
     this.store.setState({ entries: this.entries.filter(entry => !sequences.has(entry.sequence)) })
   }
 
-  async rejectEntry({ sequence, operation }: OutboxEntry, rejection: string): Promise<void> {
-    const rejectedEntry = { sequence, operation, rejection }
-    await this.storeEntries([rejectedEntry])
-    this.replaceEntry(rejectedEntry)
+  async updateEntry(entry: Omit<OutboxEntry, 'failure'>): Promise<void> {
+    await this.storeEntries([entry])
+    this.replaceEntry(entry)
   }
 
   setFailure(entry: OutboxEntry, failure: OutboxEntry['failure']): void {
     this.replaceEntry({ ...entry, failure })
+  }
+
+  resetBackoffs(): void {
+    this.store.setState({
+      entries: this.entries.map(entry =>
+        entry.failure
+          ? { ...entry, failure: { ...entry.failure, attemptCount: 0, retryAt: 0 } }
+          : entry
+      ),
+    })
   }
 
   private replaceEntry(newEntry: OutboxEntry): void {

@@ -1,12 +1,20 @@
-import type { StoreApi } from 'zustand/vanilla'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Pet } from '@/lib/api/types'
+import { queryKeys } from '@/lib/cache/query-keys'
 
 import { dependsOnOperation, getHandler, type Operation } from './operations'
 import type { OutboxQueue, OutboxState } from './outbox-queue'
 import { buildFailure, isRejection, selectNextEntry } from './scheduling'
 import type { OperationContext, OutboxEntry } from './types'
 
+/** The entry that is being uploaded, and the fraction of it that is sent. */
+type Progress = { sequence: number; fraction: number } | null
+
 /** Sends queued operations one at a time, until the server confirms or rejects each. */
 export class Outbox {
+  /** Apart from `store`, so that a progress event makes no subscriber scan the entries. */
+  readonly progressStore = createStore<Progress>(() => null)
   private isStopped = false
   private isFlushing = false
   private flushPromise = Promise.resolve()
@@ -33,27 +41,37 @@ export class Outbox {
 
   /** Resolves once `operations` are stored on the device. */
   async enqueueOperations(operations: Operation[]): Promise<void> {
-    const supersededEntries = this.queue.entries.filter(entry =>
-      operations.some(operation =>
-        getHandler(operation).supersedesOperation?.(operation, entry.operation)
-      )
-    )
+    if (this.isStopped) throw new Error('Cannot enqueue operations: the outbox is stopped')
+    const supersededEntries = operations.flatMap(operation => this.listSupersededEntries(operation))
     await this.queue.appendOperations(operations)
     await this.removeEntries(supersededEntries)
     void this.flush()
   }
 
+  listDependentEntries({ operation }: OutboxEntry): OutboxEntry[] {
+    return this.queue.entries.filter(entry => dependsOnOperation(entry.operation, operation))
+  }
+
   /** Drops `entry` and the entries that cannot succeed without it. */
   async discardEntry(entry: OutboxEntry): Promise<void> {
+    // If it was sent while the user was confirming, its dependents are still valid.
+    if (!this.queue.findEntry(entry.sequence)) return
     await this.removeEntries([entry, ...this.listDependentEntries(entry)])
+    // An attempt whose response was lost may have changed the server's rows.
+    if (entry.failure) this.refetchPet(entry.operation.petId)
     void this.flush()
+  }
+
+  /** Sends a failed or rejected entry again. */
+  async retryEntry({ sequence, operation }: OutboxEntry): Promise<void> {
+    if (this.queue.findEntry(sequence)?.rejection)
+      await this.queue.updateEntry({ sequence, operation })
+    await this.retryNow()
   }
 
   /** Ends every backoff. Resolves when nothing more can be sent for now. */
   retryNow(): Promise<void> {
-    for (const entry of this.queue.entries) {
-      if (entry.failure) this.queue.setFailure(entry, { ...entry.failure, retryAt: 0 })
-    }
+    this.queue.resetBackoffs()
     return this.flush()
   }
 
@@ -70,13 +88,17 @@ export class Outbox {
         const now = Date.now()
         const entry = selectNextEntry(this.queue.entries, now)
         if (!entry) return this.scheduleRetry(now)
-        await this.sendEntry(entry).catch((error: unknown) =>
-          this.queue.setFailure(entry, buildFailure(entry, error, Date.now()))
-        )
+        await this.sendEntry(entry).catch((error: unknown) => this.recordFailure(entry, error))
       }
     } finally {
       this.isFlushing = false
     }
+  }
+
+  private recordFailure({ sequence }: OutboxEntry, error: unknown): void {
+    // During the request, the entry may have been removed or had its backoff reset.
+    const entry = this.queue.findEntry(sequence)
+    if (entry) this.queue.setFailure(entry, buildFailure(entry, error, Date.now()))
   }
 
   private scheduleRetry(now: number): void {
@@ -91,7 +113,7 @@ export class Outbox {
     const { sequence, operation } = entry
     try {
       await getHandler(operation).sendOperation(operation, this.context, fraction =>
-        this.store.setState({ progress: { sequence, fraction } })
+        this.progressStore.setState({ sequence, fraction })
       )
       // After a stop, the storage keys may belong to the next session's outbox.
       if (!this.isStopped) await this.removeEntries([entry])
@@ -99,19 +121,30 @@ export class Outbox {
       if (!isRejection(error)) throw error
       await this.rejectEntry(entry, error.body.message)
     } finally {
-      if (this.store.getState().progress) this.store.setState({ progress: null })
+      this.progressStore.setState(null)
     }
   }
 
-  private async rejectEntry(entry: OutboxEntry, reason: string): Promise<void> {
-    const isStillQueued = this.queue.entries.some(({ sequence }) => sequence === entry.sequence)
-    if (this.isStopped || !isStillQueued) return
-    await this.queue.rejectEntry(entry, reason)
+  private async rejectEntry(entry: OutboxEntry, rejection: string): Promise<void> {
+    const { sequence, operation } = entry
+    if (this.isStopped || !this.queue.findEntry(sequence)) return
+    const pets = this.context.cache.getQueryData<Pet[]>(queryKeys.pets)
+    const petName = pets?.find(({ id }) => id === operation.petId)?.name
+    await this.queue.updateEntry({ sequence, operation, rejection, petName })
     await this.removeEntries(this.listDependentEntries(entry))
+    // The usual cause is a row that another device deleted, which the cache still holds.
+    this.refetchPet(operation.petId)
   }
 
-  private listDependentEntries({ operation }: OutboxEntry): OutboxEntry[] {
-    return this.queue.entries.filter(entry => dependsOnOperation(entry.operation, operation))
+  private refetchPet(petId: string): void {
+    this.context.cache.invalidateQueries(queryKeys.pets)
+    this.context.cache.invalidateQueries(queryKeys.petData(petId))
+  }
+
+  private listSupersededEntries(operation: Operation): OutboxEntry[] {
+    const { supersedesOperation } = getHandler(operation)
+    if (!supersedesOperation) return []
+    return this.queue.entries.filter(entry => supersedesOperation(operation, entry.operation))
   }
 
   private async removeEntries(entries: OutboxEntry[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { ApiError, NetworkError } from '@/lib/api/errors'
 
-import { dependsOnOperation } from './operations'
+import { dependsOnOperation, getHandler } from './operations'
 import type { OutboxEntry } from './types'
 
 const MIN_BACKOFF_MS = 1000
@@ -17,12 +17,16 @@ export function selectNextEntry(entries: OutboxEntry[], now: number): OutboxEntr
       .filter(({ failure }) => failure && failure.retryAt > now)
       .map(({ operation }) => operation.petId)
   )
-  const candidates = entries.filter(
-    ({ rejection, operation }) => !rejection && !blockedPetIds.has(operation.petId)
+  function isDue({ rejection, operation }: OutboxEntry): boolean {
+    return !rejection && !blockedPetIds.has(operation.petId)
+  }
+
+  const edit = entries.find(entry => isDue(entry) && !getHandler(entry.operation).isLowPriority)
+  if (!edit) return entries.find(isDue)
+  // A prerequisite always precedes `edit`, so the search ends there.
+  return entries.find(
+    entry => entry === edit || (isDue(entry) && dependsOnOperation(edit.operation, entry.operation))
   )
-  const edit = candidates.find(({ operation }) => operation.type !== 'uploadPhoto')
-  if (!edit) return candidates[0]
-  return candidates.find(({ operation }) => dependsOnOperation(edit.operation, operation)) ?? edit
 }
 
 export function isRejection(error: unknown): error is ApiError {

@@ -8,8 +8,10 @@ export interface OutboxEntry {
   /** Increases in the order of enqueueing. */
   sequence: number
   operation: Operation
-  /** The server's reason. A rejected entry is not sent again, and stays until it is discarded. */
+  /** The server's reason. A rejected entry stays, unsent, until it is retried or discarded. */
   rejection?: string
+  /** Stored with a rejection, whose cause may be that the pet no longer exists. */
+  petName?: string
   /** Not stored, so a restart retries at once. */
   failure?: { cause: 'network' | 'server'; attemptCount: number; retryAt: number }
 }
@@ -30,6 +32,8 @@ export interface OperationHandler<T> {
   ) => Promise<void>
   /** Returns the text for the list of unsent changes. */
   describeOperation: (operation: T) => string
+  /** Lets later edits go first. Such operations keep their order among themselves. */
+  isLowPriority?: boolean
   getCreatedId?: (operation: T) => string
   /** Returns the ids of rows, besides the pet, that must exist before the operation is sent. */
   getRequiredIds?: (operation: T) => (string | null | undefined)[]

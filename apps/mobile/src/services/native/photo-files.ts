@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
 
-import type { PhotoFileService } from '@/services/photos'
+import { PhotoFileError, type PhotoFileService } from '@/services/photos'
 
 import { resizePhoto } from './resize-photo'
 
@@ -17,8 +17,12 @@ function getPhotoFile(userId: string, photoId: string): File {
 export const photoFiles: PhotoFileService = {
   storePhoto: async (userId, photoId, photo) => {
     const resizedFile = new File(await resizePhoto(photo))
-    getUserDirectory(userId).create({ intermediates: true, idempotent: true })
-    await resizedFile.move(getPhotoFile(userId, photoId), { overwrite: true })
+    try {
+      getUserDirectory(userId).create({ intermediates: true, idempotent: true })
+      await resizedFile.move(getPhotoFile(userId, photoId), { overwrite: true })
+    } catch (cause) {
+      throw new PhotoFileError('writeFailed', { cause })
+    }
   },
   getPhotoUri: (userId, photoId) => getPhotoFile(userId, photoId).uri,
   deletePhoto: (userId, photoId) => {

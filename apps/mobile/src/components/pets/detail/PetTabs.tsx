@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { OutboxBanner } from '@/components/outbox/OutboxBanner'
 import { SegmentedControl } from '@/components/ui'
 import { petText } from '@/i18n/pets'
 import type { PetTab } from '@/navigation/types'
 import { spacing, useAppTheme } from '@/theme'
 
-const PET_TABS: PetTab[] = ['profile', 'qr']
+const PET_TABS: PetTab[] = ['profile', 'gallery', 'qr']
 
 interface PetTabsProps {
   selectedTab: PetTab
@@ -16,15 +17,18 @@ interface PetTabsProps {
 export function PetTabs({ selectedTab, onSelect }: PetTabsProps): ReactNode {
   const { colors } = useAppTheme()
   return (
-    <View style={[styles.tabs, { backgroundColor: colors.background }]}>
-      <SegmentedControl
-        role="tab"
-        label={petText.tabsLabel}
-        values={PET_TABS}
-        valueLabels={petText.tabs}
-        selectedValue={selectedTab}
-        onSelect={onSelect}
-      />
+    <View style={{ backgroundColor: colors.background }}>
+      <OutboxBanner />
+      <View style={styles.tabs}>
+        <SegmentedControl
+          role="tab"
+          label={petText.tabsLabel}
+          values={PET_TABS}
+          valueLabels={petText.tabs}
+          selectedValue={selectedTab}
+          onSelect={onSelect}
+        />
+      </View>
     </View>
   )
 }

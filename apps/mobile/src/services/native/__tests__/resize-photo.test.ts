@@ -1,6 +1,7 @@
 import { resizePhoto } from '../resize-photo'
 
 const mockResize = jest.fn()
+const mockSave = jest.fn(() => Promise.resolve({ uri: 'file:///resized.jpg' }))
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -9,7 +10,7 @@ jest.mock('expo-image-manipulator', () => ({
       resize: mockResize,
       release: jest.fn(),
       renderAsync: () => ({
-        saveAsync: () => ({ uri: 'file:///resized.jpg' }),
+        saveAsync: mockSave,
         release: jest.fn(),
       }),
     }),
@@ -26,4 +27,17 @@ test.each([
   await resizePhoto({ uri: 'file:///picked.heic', width, height })
 
   expect(mockResize.mock.calls).toEqual(expectedCalls)
+})
+
+test('a GIF is refused', async () => {
+  const photo = { uri: 'file:///picked.gif', width: 4, height: 3, mimeType: 'image/gif' }
+
+  await expect(resizePhoto(photo)).rejects.toMatchObject({ reason: 'unsupportedFormat' })
+})
+
+test('a native failure rejects with resizeFailed', async () => {
+  mockSave.mockRejectedValueOnce(new Error('Cannot encode the image'))
+  const photo = { uri: 'file:///picked.jpg', width: 4, height: 3, mimeType: 'image/jpeg' }
+
+  await expect(resizePhoto(photo)).rejects.toMatchObject({ reason: 'resizeFailed' })
 })

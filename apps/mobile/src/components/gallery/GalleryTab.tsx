@@ -1,0 +1,86 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import Camera from 'lucide-react-native/icons/camera'
+import { useRef, useState, type ReactNode } from 'react'
+
+import { PhotoPickerSheet } from '@/components/photos/PhotoPickerSheet'
+import { FloatingButton } from '@/components/ui/FloatingButton'
+import { MAX_PHOTO_COUNT, useAddPhotos, useGallery } from '@/hooks/api/use-photos'
+import { galleryText } from '@/i18n/gallery'
+import type { Pet } from '@/lib/api/types'
+import { listAlbums } from '@/lib/photos/albums'
+import type { Photo } from '@/lib/photos/apply-operations'
+import { showToast } from '@/store/toast-store'
+
+import { GalleryToolbar } from './GalleryToolbar'
+import { PhotoGrid } from './PhotoGrid'
+import { ReorderView } from './ReorderView'
+
+export function GalleryTab({ pet }: { pet: Pet }): ReactNode {
+  const gallery = useGallery(pet)
+  const listRef = useRef<FlashListRef<Photo>>(null)
+  const [selectedAlbum, setSelectedAlbum] = useState<string>()
+  const [reorderStartIndex, setReorderStartIndex] = useState<number | null>(null)
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  const albums = listAlbums(gallery.photos)
+  // An album ceases to exist with its last photo.
+  const album = albums.find(name => name === selectedAlbum)
+  const photos = album ? gallery.photos.filter(photo => photo.album === album) : gallery.photos
+  const addPhotos = useAddPhotos(pet.id, album)
+
+  function openPicker(): void {
+    if (gallery.remainingCount > 0) setIsPickerOpen(true)
+    else showToast(galleryText.limitReached(MAX_PHOTO_COUNT), 'error')
+  }
+
+  if (reorderStartIndex !== null) {
+    return (
+      <ReorderView
+        pet={pet}
+        allPhotos={gallery.photos}
+        photos={photos}
+        initialIndex={reorderStartIndex}
+        onDone={() => setReorderStartIndex(null)}
+      />
+    )
+  }
+  // Ordering a partial list would put its photos ahead of all the others.
+  const startReorder = gallery.isLoaded && photos.length > 1 ? setReorderStartIndex : undefined
+  return (
+    <>
+      {gallery.photos.length > 0 && (
+        <GalleryToolbar
+          albums={albums}
+          selectedAlbum={album}
+          photoCount={gallery.photos.length}
+          onSelectAlbum={setSelectedAlbum}
+          onReorder={startReorder && (() => startReorder(0))}
+        />
+      )}
+      <PhotoGrid
+        listRef={listRef}
+        pet={pet}
+        gallery={gallery}
+        album={album}
+        photos={photos}
+        onReorder={startReorder}
+      />
+      <FloatingButton
+        icon={Camera}
+        label={galleryText.addPhotos}
+        isLoading={addPhotos.isPending}
+        onPress={openPicker}
+      />
+      {isPickerOpen && (
+        <PhotoPickerSheet
+          title={album ? galleryText.addToAlbum(album) : galleryText.addPhotos}
+          maxCount={gallery.remainingCount}
+          onPick={pickedPhotos =>
+            addPhotos.mutate(pickedPhotos, { onSuccess: () => listRef.current?.scrollToEnd() })
+          }
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  )
+}
