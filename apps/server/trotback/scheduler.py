@@ -11,7 +11,9 @@ from trotback.auth.jobs import delete_expired_credentials
 from trotback.clock import get_current_time
 from trotback.lost_reports.alerts import enqueue_lost_alerts
 from trotback.lost_reports.expiry import expire_stale_reports
+from trotback.notifications.email_delivery import deliver_pending_emails
 from trotback.notifications.push_delivery import deliver_pending_pushes
+from trotback.notifications.push_receipts import check_push_receipts
 from trotback.photos.jobs import delete_scheduled_media
 from trotback.rate_limits.jobs import delete_expired_rate_limit_events
 from trotback.vet.jobs import enqueue_vet_reminders
@@ -19,6 +21,8 @@ from trotback.vet.jobs import enqueue_vet_reminders
 JOB_INTERVALS: dict[Callable[[], None], timedelta] = {
     deliver_pending_pushes: timedelta(seconds=1),
     enqueue_lost_alerts: timedelta(seconds=2),
+    deliver_pending_emails: timedelta(seconds=1),
+    check_push_receipts: timedelta(minutes=5),
     delete_scheduled_media: timedelta(seconds=5),
     enqueue_vet_reminders: timedelta(minutes=1),
     delete_expired_rate_limit_events: timedelta(minutes=10),

@@ -1,17 +1,10 @@
 import pytest
 
 from tests.factories.settings import build_settings
-from tests.support.expo_server import FakeExpoServer
 from trotback.notifications.expo_push_sender import ExpoPushSender
 from trotback.notifications.push_sender import PushMessage, PushServiceError, PushTicket
 
 MESSAGE = PushMessage("ExponentPushToken[phone]", "messages", "Title", "Body", {"type": "message"})
-
-
-@pytest.fixture
-def expo_server():
-    with FakeExpoServer() as server:
-        yield server
 
 
 @pytest.fixture
