@@ -2,6 +2,7 @@
 
 import hmac
 import secrets
+from collections.abc import Callable
 from datetime import timedelta
 
 from trotback.auth.errors import (
@@ -38,21 +39,10 @@ def hash_code(email: str, code: str) -> str:
     return compute_keyed_hash("sign_in_code", f"{email}:{code}")
 
 
-def build_code_mail(email: str, code: str) -> Mail:
-    return Mail(
-        recipient=email,
-        subject=f"{code} is your Trotback code",
-        body=(
-            f"Your Trotback code is {code}\n\n"
-            f"It works once, for the next {CODE_LIFETIME_MINUTES} minutes. Never share it, even "
-            "with someone who says they have found your pet.\n\n"
-            "If you didn’t ask for a code, you can ignore this email."
-        ),
-    )
-
-
-def send_code(email: str, *, client_address_key: str) -> None:
-    """Replace the live code of `email`, commit, and email the new code."""
+def send_code(
+    email: str, build_mail: Callable[[str, str], Mail], *, client_address_key: str
+) -> None:
+    """Replace the live code of `email`, commit, and send `build_mail(email, code)`."""
     rate_limit_events = [
         consume_rate_limit(REQUESTS_PER_ADDRESS, client_address_key),
         consume_rate_limit(REQUESTS_PER_EMAIL, email),
@@ -69,7 +59,7 @@ def send_code(email: str, *, client_address_key: str) -> None:
     db.session.commit()
 
     try:
-        get_dependencies().mail_sender.send_mail(build_code_mail(email, code))
+        get_dependencies().mail_sender.send_mail(build_mail(email, code))
     except RecipientRefusedError as error:
         raise UndeliverableEmailError(str(error)) from error
     except MailDeliveryError as error:

@@ -14,11 +14,14 @@ from trotback.auth.sessions import find_session
 View = TypeVar("View", bound=Callable[..., Any])
 
 
-def load_request_session(request: Request) -> UserSession | None:
+def find_bearer_token(request: Request) -> str | None:
     credentials = request.authorization
-    if credentials is None or credentials.type != "bearer" or not credentials.token:
-        return None
-    return find_session(credentials.token)
+    return credentials.token if credentials is not None and credentials.type == "bearer" else None
+
+
+def load_request_session(request: Request) -> UserSession | None:
+    token = find_bearer_token(request)
+    return find_session(token) if token else None
 
 
 def reject_unauthenticated_request() -> NoReturn:

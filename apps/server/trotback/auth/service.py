@@ -7,9 +7,10 @@ from sqlalchemy import select
 from trotback.accounts.models import MAX_DISPLAY_NAME_LENGTH, User
 from trotback.auth.codes import consume_code
 from trotback.auth.errors import AuthRateLimitError, InvalidCredentialsError
+from trotback.auth.models import UserSession
 from trotback.auth.passwords import hash_password, reject_common_password, verify_password
 from trotback.auth.schemas import CodeVerificationRequest
-from trotback.auth.sessions import end_all_sessions
+from trotback.auth.sessions import end_sessions
 from trotback.database import db
 from trotback.rate_limits.service import RateLimit, check_rate_limit, record_rate_limit_event
 
@@ -20,8 +21,13 @@ def find_user_by_email(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email))
 
 
-def authenticate_with_code(body: CodeVerificationRequest) -> User:
-    """Return the user of a proved email, creating the account if there is none."""
+def authenticate_with_code(
+    body: CodeVerificationRequest, current_session: UserSession | None
+) -> User:
+    """Return the user of a proved email, creating the account if there is none.
+
+    Setting a password ends all of the user's sessions except `current_session`.
+    """
     # Checked first, so that a refused password does not use up the code.
     if body.password is not None:
         reject_common_password(body.password)
@@ -35,7 +41,7 @@ def authenticate_with_code(body: CodeVerificationRequest) -> User:
         db.session.flush()
     if body.password is not None:
         user.password_hash = hash_password(body.password)
-        end_all_sessions(user.id)
+        end_sessions(user.id, kept_session=current_session)
     return user
 
 

@@ -45,8 +45,14 @@ def end_session(session: UserSession) -> None:
     publish_session_end(session.id)
 
 
-def end_all_sessions(user_id: str) -> None:
+def end_sessions(user_id: str, *, kept_session: UserSession | None = None) -> None:
+    """End all of the user's sessions except `kept_session`, and remove their push tokens."""
     # Includes the push tokens that outlived an expired session.
-    db.session.execute(delete(PushToken).where(PushToken.user_id == user_id))
-    for session in db.session.scalars(select(UserSession).where(UserSession.user_id == user_id)):
+    delete_tokens = delete(PushToken).where(PushToken.user_id == user_id)
+    sessions = select(UserSession).where(UserSession.user_id == user_id)
+    if kept_session is not None:
+        delete_tokens = delete_tokens.where(PushToken.session_id.is_distinct_from(kept_session.id))
+        sessions = sessions.where(UserSession.id != kept_session.id)
+    db.session.execute(delete_tokens)
+    for session in db.session.scalars(sessions):
         end_session(session)
