@@ -14,10 +14,11 @@ from trotback.profile_reports import routes as profile_report_routes
 from trotback.public_profiles import routes as public_profile_routes
 from trotback.tags import routes as tag_routes
 from trotback.vet import routes as vet_routes
-from trotback.web import conversation_routes, profile_routes
+from trotback.web import account_deletion_routes, conversation_routes, legal_routes, profile_routes
 from trotback.web import profile_report_routes as profile_report_page_routes
 
 BLUEPRINTS = [
+    account_deletion_routes.blueprint,
     account_routes.blueprint,
     auth_routes.blueprint,
     conversation_routes.blueprint,
@@ -26,6 +27,7 @@ BLUEPRINTS = [
     inbox_routes.blueprint,
     lost_report_routes.blueprint,
     nearby_routes.blueprint,
+    legal_routes.blueprint,
     notification_routes.blueprint,
     operations_routes.blueprint,
     pet_routes.blueprint,

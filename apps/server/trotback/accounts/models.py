@@ -31,6 +31,8 @@ class User(Base):
     alert_radius_km: Mapped[int] = mapped_column(default=10)
     home_lat: Mapped[float | None]
     home_lng: Mapped[float | None]
+    # None without a home area, and if no town is near it.
+    home_area_label: Mapped[str | None]
     distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.KILOMETRES)
     time_zone: Mapped[str] = mapped_column(default="UTC")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

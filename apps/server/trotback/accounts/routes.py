@@ -1,4 +1,6 @@
-from trotback.accounts import service
+from trotback.accounts import deletion, service
+from trotback.accounts.export import build_account_export
+from trotback.accounts.export_schemas import AccountExportResponse
 from trotback.accounts.models import User
 from trotback.accounts.schemas import AccountResponse, AccountUpdateRequest
 from trotback.auth.current_session import get_current_user, login_required
@@ -26,3 +28,20 @@ def update_account(body: AccountUpdateRequest) -> User:
     service.update_account(user, body)
     db.session.commit()
     return user
+
+
+@blueprint.post("/account/export")
+@login_required
+@blueprint.output(AccountExportResponse)
+def export_account() -> AccountExportResponse:
+    """Return all of the user's records."""
+    return build_account_export(get_current_user())
+
+
+@blueprint.delete("/account")
+@login_required
+@blueprint.output({}, status_code=204)
+def delete_account() -> None:
+    """Delete all of the user's records at once, and their files within the hour."""
+    deletion.delete_account(get_current_user())
+    db.session.commit()

@@ -51,8 +51,8 @@ def enqueue_push(notification: Notification, user_filter: ColumnElement[bool]) -
         select(*columns.values())
         .join_from(PushToken, User)
         .where(user_filter, User.notifications_enabled)
-        # Skips a token that a concurrent sign-out deletes, instead of failing the foreign key.
-        .with_for_update(read=True, key_share=True, of=PushToken)
+        # Skips a token that a sign-out is deleting, instead of waiting or failing the foreign key.
+        .with_for_update(read=True, key_share=True, skip_locked=True, of=PushToken)
     )
     db.session.execute(insert(OutboxNotification).from_select(list(columns), rows))
 
