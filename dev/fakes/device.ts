@@ -22,4 +22,5 @@ export class FakeSharing implements SharingService {
   shareText = (text: string): Promise<void> => recordValue(this.sharedTexts, text)
   shareJsonFile = (fileName: string, content: string): Promise<void> =>
     recordValue(this.sharedFiles, { fileName, content })
+  deleteSharedFiles = (): void => void this.sharedFiles.splice(0)
 }

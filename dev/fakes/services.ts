@@ -28,6 +28,7 @@ class FakeSplashScreen {
 export class FakeServices implements Services {
   artwork = new FakeArtwork()
   datePicker = new FakeDatePicker()
+  deviceInfo = { appVersion: '1.2.3', getTimeZone: (): string => 'UTC' }
   haptics = { playEffect: (): void => undefined }
   http = new InMemoryApi()
   links = new FakeLinks()

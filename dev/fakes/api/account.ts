@@ -11,9 +11,30 @@ export function buildAccount(fields: Partial<Account> = {}): Account {
     email: 'alex@example.com',
     displayName: 'Alex',
     notificationsEnabled: true,
+    lostAlertsEnabled: false,
+    alertRadiusKm: 10,
+    homeLat: null,
+    homeLng: null,
+    homeAreaLabel: null,
     distanceUnit: 'km',
+    timeZone: 'UTC',
     createdAt: new Date().toISOString(),
     ...fields,
+  }
+}
+
+function buildExport(tables: Tables): Schemas['AccountExportResponse'] {
+  return {
+    exportedAt: new Date().toISOString(),
+    account: tables.account,
+    pets: [...tables.pets.values()],
+    qrTags: [],
+    photos: [...tables.photos.values()],
+    vetInfo: [],
+    vetRecords: [],
+    lostReports: [],
+    threads: [...tables.threads.values()],
+    sentThreads: [],
   }
 }
 
@@ -30,7 +51,9 @@ export function createAccountRoutes(tables: Tables): Routes {
     '/account': {
       get: () => tables.account,
       patch: ({ body }) => Object.assign(tables.account, body),
+      delete: () => undefined,
     },
+    '/account/export': { post: () => buildExport(tables) },
     '/account/push-token': { put: ({ body }) => void tables.pushTokens.push(body.pushToken) },
   }
 }

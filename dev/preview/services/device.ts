@@ -21,6 +21,7 @@ export const sharing: SharingService = {
   copyText: text => navigator.clipboard.writeText(text),
   shareText: text =>
     Promise.resolve(void window.prompt('On a phone, this opens the share sheet.', text)),
+  deleteSharedFiles: () => undefined,
   shareJsonFile: (fileName, content) =>
     downloadFile(fileName, URL.createObjectURL(new Blob([content], { type: 'application/json' }))),
 }

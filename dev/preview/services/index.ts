@@ -1,4 +1,5 @@
 import type { Services } from '@/services'
+import { deviceInfo } from '@/services/native/device-info'
 import { sendRequest } from '@/services/native/http'
 import { photoPicker } from '@/services/native/photo-picker'
 import { createRealtimeService } from '@/services/native/realtime'
@@ -19,6 +20,7 @@ export async function createBrowserServices(): Promise<Services> {
   return {
     artwork,
     datePicker,
+    deviceInfo,
     haptics: { playEffect: () => undefined },
     http: { baseUrl, sendRequest, uploadFile },
     links,

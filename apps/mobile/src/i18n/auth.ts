@@ -22,6 +22,7 @@ export const authText = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   sendCode: 'Send code',
+  termsAgreement: 'By continuing, you agree to our terms.',
   codeRequest: {
     signUp: {
       title: 'Create your account',

@@ -8,5 +8,6 @@ export const notificationText = {
   promptTitle: 'Hear from a finder straight away',
   promptMessage: 'Turn on notifications, and we’ll tell you the moment someone writes.',
   allow: 'Turn on notifications',
-  denied: 'Notifications are off, so you’ll only see a finder’s message when you open Trotback.',
+  denied:
+    'Notifications are off, so you could miss a finder’s message. We’ll still email you, and show it here.',
 } as const

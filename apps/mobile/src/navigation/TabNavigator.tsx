@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 
 import { useLiveUpdates } from '@/hooks/use-live-updates'
 import { usePushRegistration } from '@/hooks/use-push'
+import { useTimeZoneSync } from '@/hooks/use-time-zone-sync'
 import { AccountScreen } from '@/screens/AccountScreen'
 import { InboxScreen } from '@/screens/InboxScreen'
 import { LostNearbyScreen } from '@/screens/LostNearbyScreen'
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabParamList>()
 export function TabNavigator(): ReactNode {
   useLiveUpdates()
   usePushRegistration()
+  useTimeZoneSync()
   useNotificationTaps()
 
   return (

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
+import { View } from 'react-native'
 import { z } from 'zod'
 
+import { LegalLinks } from '@/components/account/LegalLinks'
 import { EmailField, PasswordField } from '@/components/auth/AuthFields'
 import { AuthLayout } from '@/components/auth/AuthLayout'
-import { Button, FormError } from '@/components/ui'
+import { Button, FormError, Text } from '@/components/ui'
 import { useRequestCode } from '@/hooks/api/use-auth'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { authText } from '@/i18n/auth'
@@ -57,6 +59,13 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
           onPress={() => navigation.setParams({ purpose: 'signIn' })}
         />
       )}
+      {/* Shown for every purpose, since confirming a code for a new email creates an account. */}
+      <View>
+        <Text variant="small" color="onSurfaceVariant" align="center">
+          {authText.termsAgreement}
+        </Text>
+        <LegalLinks />
+      </View>
     </AuthLayout>
   )
 }

@@ -15,4 +15,6 @@ export interface SharingService {
   copyText: (text: string) => Promise<void>
   shareText: (text: string) => Promise<void>
   shareJsonFile: (fileName: string, content: string) => Promise<void>
+  /** Deletes the files that `shareJsonFile` wrote to the device. */
+  deleteSharedFiles: () => void
 }

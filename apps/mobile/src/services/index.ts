@@ -1,6 +1,7 @@
 import type { ArtworkService } from './artwork'
 import type { DatePickerService } from './date-picker'
 import type { HapticsService, LinkService, SharingService } from './device'
+import type { DeviceInfoService } from './device-info'
 import type { HttpService, NetworkService, RealtimeService } from './http'
 import type { LocationService } from './location'
 import type { PhotoFileService, PhotoPickerService } from './photos'
@@ -12,6 +13,7 @@ import type { SecureStorage, Storage } from './storage'
 export interface Services {
   artwork: ArtworkService
   datePicker: DatePickerService
+  deviceInfo: DeviceInfoService
   haptics: HapticsService
   http: HttpService
   links: LinkService

@@ -20,10 +20,12 @@ export interface SessionState {
   signIn: (response: Schemas['SessionResponse']) => Promise<void>
   /** Ends the session on the device at once, and erases the user's local data. */
   signOut: () => Promise<void>
+  /** Deletes the account on the server, then erases the user's local data. */
+  deleteAccount: () => Promise<void>
 }
 
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { secureStorage, photoFiles } = services
+  const { secureStorage, photoFiles, sharing } = services
 
   return createStore<SessionState>((setState, getState) => {
     function closeCurrentSession(status: SessionState['status']): void {
@@ -37,6 +39,14 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       if (getState().session?.token !== token) return
       closeCurrentSession('expired')
       void secureStorage.removeItem(CREDENTIALS_KEY)
+    }
+
+    async function eraseSession({ storage, userId }: Session): Promise<void> {
+      await secureStorage.removeItem(CREDENTIALS_KEY)
+      closeCurrentSession('signedOut')
+      await storage.removeAllValues()
+      await photoFiles.deleteUserPhotos(userId)
+      sharing.deleteSharedFiles()
     }
 
     function loadSession(credentials: SessionCredentials): Promise<Session> {
@@ -54,6 +64,8 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         setState({ status: 'signedIn', session })
       },
       signIn: async ({ token, user }) => {
+        // Two sign-in requests can overlap, and two outboxes must never share one storage.
+        if (getState().session) closeCurrentSession('signedOut')
         const credentials = { token, userId: user.id }
         await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials))
         const session = await loadSession(credentials)
@@ -64,11 +76,14 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         const { session } = getState()
         if (!session) return
         await enqueueLogout(secureStorage, session.token)
-        await secureStorage.removeItem(CREDENTIALS_KEY)
-        closeCurrentSession('signedOut')
+        await eraseSession(session)
         void sendPendingLogouts(services)
-        await session.storage.removeAllValues()
-        await photoFiles.deleteUserPhotos(session.userId)
+      },
+      deleteAccount: async () => {
+        const { session } = getState()
+        if (!session) return
+        await session.api.DELETE('/account')
+        await eraseSession(session)
       },
     }
   })

@@ -95,6 +95,7 @@ def upgrade() -> None:
         sa.Column("alert_radius_km", sa.Integer(), nullable=False),
         sa.Column("home_lat", sa.Double(), nullable=True),
         sa.Column("home_lng", sa.Double(), nullable=True),
+        sa.Column("home_area_label", sa.Text(), nullable=True),
         sa.Column(
             "distance_unit",
             sa.Enum("km", "mi", name="distanceunit", native_enum=False, length=32),

@@ -21,6 +21,7 @@ export function ProfileCard({ account }: { account: Schemas['AccountResponse'] }
       </GradientView>
       <View style={layout.fill}>
         <Text variant="subtitle">{account.displayName}</Text>
+        <Text variant="small">{account.email}</Text>
         <Text variant="small" color="onSurfaceVariant">
           {accountText.displayNameHint}
         </Text>

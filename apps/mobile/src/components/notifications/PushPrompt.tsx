@@ -3,17 +3,17 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { Button, Card, IconDisc, PermissionNotice, Text } from '@/components/ui'
-import { usePushPermission } from '@/hooks/use-push'
+import { useNotificationSetting } from '@/hooks/use-notification-setting'
 import { notificationText } from '@/i18n/notifications'
 import { layout } from '@/theme'
 
 /** Gives the reason before the system's permission prompt. */
 export function PushPrompt({ explainsDenial = false }: { explainsDenial?: boolean }): ReactNode {
-  const { status, requestPermission } = usePushPermission()
+  const { permission, setIsEnabled } = useNotificationSetting()
 
-  if (status === 'denied' && explainsDenial)
+  if (permission === 'denied' && explainsDenial)
     return <PermissionNotice message={notificationText.denied} />
-  if (status !== 'undetermined') return null
+  if (permission !== 'undetermined') return null
   return (
     <Card style={layout.stack}>
       <View style={layout.row}>
@@ -29,7 +29,7 @@ export function PushPrompt({ explainsDenial = false }: { explainsDenial?: boolea
         isCompact
         variant="outlined"
         label={notificationText.allow}
-        onPress={requestPermission}
+        onPress={() => setIsEnabled(true)}
       />
     </Card>
   )

@@ -14,6 +14,7 @@ export const queryKeys = {
   finderThread: (threadToken: string) => ['messaging', 'finder-thread', threadToken],
   pushPermission: ['push-permission'],
   pushRegistration: ['push-registration'],
+  timeZoneSync: ['time-zone-sync'],
 } as const
 
 /** Queries whose key starts with one of these stay readable offline and after a restart. */

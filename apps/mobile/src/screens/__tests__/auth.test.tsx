@@ -132,3 +132,12 @@ describe('when the session expires with a queued pet', () => {
     expect(screen.getByText('Add your first pet')).toBeOnTheScreen()
   })
 })
+
+test('sign-up links to the terms', async () => {
+  await renderSignedOutApp(services)
+  await pressButton('Create account')
+
+  await pressControl('link', 'Terms of use')
+
+  expect(services.links.openedUrls).toEqual(['https://trotback.example/terms'])
+})

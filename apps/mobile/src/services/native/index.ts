@@ -3,6 +3,7 @@ import type { Services } from '@/services'
 import { getApiBaseUrl } from './api-base-url'
 import { artwork } from './artwork'
 import { datePicker } from './date-picker'
+import { deviceInfo } from './device-info'
 import { haptics } from './haptics'
 import { sendRequest } from './http'
 import { links } from './links'
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
   return {
     artwork,
     datePicker,
+    deviceInfo,
     haptics,
     http: { baseUrl, sendRequest, uploadFile },
     links,

@@ -1,9 +1,13 @@
 import { setStringAsync } from 'expo-clipboard'
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
 
 import type { SharingService } from '@/services/device'
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files')
+}
 
 export const sharing: SharingService = {
   copyText: async text => {
@@ -13,9 +17,14 @@ export const sharing: SharingService = {
     await Share.share({ message: text })
   },
   shareJsonFile: async (fileName, content) => {
-    const file = new File(Paths.cache, fileName)
-    file.create({ overwrite: true })
+    const file = new File(getSharedDirectory(), fileName)
+    file.create({ intermediates: true, overwrite: true })
     file.write(content)
+    // The file stays, because the receiving app may read it after the share sheet has closed.
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' })
+  },
+  deleteSharedFiles: () => {
+    const directory = getSharedDirectory()
+    if (directory.exists) directory.delete()
   },
 }
