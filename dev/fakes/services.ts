@@ -2,6 +2,7 @@ import type { Services } from '@/services'
 
 import { FakeArtwork } from './artwork'
 import { FakeLinks, FakeSharing } from './device'
+import { InMemoryImageCache } from './image-cache'
 import { InMemoryApi } from './in-memory-api'
 import { FakeLocation } from './location'
 import { FakeNetwork, FakeRealtime } from './network'
@@ -31,6 +32,7 @@ export class FakeServices implements Services {
   deviceInfo = { appVersion: '1.2.3', getTimeZone: (): string => 'UTC' }
   haptics = { playEffect: (): void => undefined }
   http = new InMemoryApi()
+  imageCache = new InMemoryImageCache()
   links = new FakeLinks()
   location = new FakeLocation()
   network = new FakeNetwork(this.http)

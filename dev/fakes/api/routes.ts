@@ -7,6 +7,7 @@ import { createPhotoRoutes } from './photos'
 import { createPlaceRoutes } from './places'
 import type { Tables } from './tables'
 import type { Routes } from './types'
+import { createVetRoutes } from './vet'
 
 export function createRoutes(tables: Tables): Routes {
   return {
@@ -17,5 +18,6 @@ export function createRoutes(tables: Tables): Routes {
     ...createPetRoutes(tables),
     ...createPhotoRoutes(tables),
     ...createPlaceRoutes(tables),
+    ...createVetRoutes(tables),
   }
 }

@@ -13,4 +13,6 @@ export class Tables {
   places = buildPlaces()
   finderThreads = new Map<string, Schemas['FinderThreadResponse']>()
   threads = new Map<string, Schemas['ThreadResponse']>()
+  vetInfo = new Map<string, Schemas['VetInfoResponse']>()
+  vetRecords = new Map<string, Schemas['VetRecordResponse']>()
 }

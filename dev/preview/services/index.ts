@@ -23,6 +23,7 @@ export async function createBrowserServices(): Promise<Services> {
     deviceInfo,
     haptics: { playEffect: () => undefined },
     http: { baseUrl, sendRequest, uploadFile },
+    imageCache: { cacheImage: () => Promise.resolve() },
     links,
     location,
     network,

@@ -1,3 +1,5 @@
+import { add } from 'date-fns/add'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
@@ -12,4 +14,24 @@ export function getToday(): string {
 
 export function formatLongDate(calendarDate: string): string {
   return format(parseISO(calendarDate), 'd MMMM yyyy')
+}
+
+export function formatMediumDate(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'd MMM yyyy')
+}
+
+export function formatDayAndMonth(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'd MMM')
+}
+
+export function addToCalendarDate(
+  calendarDate: string,
+  duration: { months?: number; days?: number }
+): string {
+  return formatCalendarDate(add(parseISO(calendarDate), duration))
+}
+
+/** The result is negative if `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate))
 }

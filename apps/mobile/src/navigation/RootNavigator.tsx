@@ -7,6 +7,7 @@ import { Portal } from 'react-native-paper'
 import { useIsModalOpen } from '@/hooks/use-modal-behavior'
 import { useSessionState } from '@/providers/SessionProvider'
 import { FinderThreadScreen } from '@/screens/FinderThreadScreen'
+import { ClinicFormScreen } from '@/screens/ClinicFormScreen'
 import { PetDetailScreen } from '@/screens/PetDetailScreen'
 import { PetFormScreen } from '@/screens/PetFormScreen'
 import { PosterScreen } from '@/screens/PosterScreen'
@@ -17,6 +18,7 @@ import { SignInScreen } from '@/screens/SignInScreen'
 import { ThreadScreen } from '@/screens/ThreadScreen'
 import { UnsentChangesScreen } from '@/screens/UnsentChangesScreen'
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen'
+import { VetRecordFormScreen } from '@/screens/VetRecordFormScreen'
 import { WelcomeScreen } from '@/screens/WelcomeScreen'
 import { layout, useAppTheme } from '@/theme'
 
@@ -54,6 +56,8 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="ReportLost" component={ReportLostScreen} />
                 <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
                 <Stack.Screen name="PetForm" component={PetFormScreen} />
+                <Stack.Screen name="ClinicForm" component={ClinicFormScreen} />
+                <Stack.Screen name="VetRecordForm" component={VetRecordFormScreen} />
                 <Stack.Screen name="PetDetail" component={PetDetailScreen} />
                 <Stack.Screen name="Poster" component={PosterScreen} />
                 <Stack.Screen name="Thread" component={ThreadScreen} />

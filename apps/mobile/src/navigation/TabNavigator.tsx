@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useLiveUpdates } from '@/hooks/use-live-updates'
 import { usePushRegistration } from '@/hooks/use-push'
 import { useTimeZoneSync } from '@/hooks/use-time-zone-sync'
+import { useVetPrefetch } from '@/hooks/use-vet-prefetch'
 import { AccountScreen } from '@/screens/AccountScreen'
 import { InboxScreen } from '@/screens/InboxScreen'
 import { LostNearbyScreen } from '@/screens/LostNearbyScreen'
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabParamList>()
 /** Mounted for the whole session, so it also runs the session's subscriptions. */
 export function TabNavigator(): ReactNode {
   useLiveUpdates()
+  useVetPrefetch()
   usePushRegistration()
   useTimeZoneSync()
   useNotificationTaps()

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { VetInfo, VetRecord } from '@/lib/vet/types'
+
 export type CodePurpose = 'signUp' | 'signIn' | 'resetPassword'
 export type PetTab = 'profile' | 'vet' | 'gallery' | 'qr'
 
@@ -20,6 +22,9 @@ export type StackParamList = {
   ReportLost: { petId: string }
   UnsentChanges: undefined
   PetForm: { petId?: string }
+  ClinicForm: { vetInfo: VetInfo }
+  /** Edits `record`, adds the follow-up of `previousRecord`, or adds a blank record. */
+  VetRecordForm: { petId: string; record?: VetRecord; previousRecord?: VetRecord }
   PetDetail: { petId: string; tab?: PetTab }
   Poster: { petId: string }
   Thread: { threadId: string }

@@ -7,6 +7,7 @@ import { PetTabs } from '@/components/pets/detail/PetTabs'
 import { PetUnavailable } from '@/components/pets/PetUnavailable'
 import { QrTab } from '@/components/tags/QrTab'
 import { Screen } from '@/components/ui'
+import { VetTab } from '@/components/vet/VetTab'
 import { usePet } from '@/hooks/api/use-pets'
 import type { ScreenProps } from '@/navigation/types'
 
@@ -24,6 +25,7 @@ export function PetDetailScreen({ navigation, route }: ScreenProps<'PetDetail'>)
       <PetHeader pet={pet} />
       {tabs}
       {tab === 'gallery' && <GalleryTab pet={pet} />}
+      {tab === 'vet' && <VetTab pet={pet} />}
       {tab === 'qr' && <QrTab pet={pet} />}
     </Screen>
   )

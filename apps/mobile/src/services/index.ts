@@ -3,6 +3,7 @@ import type { DatePickerService } from './date-picker'
 import type { HapticsService, LinkService, SharingService } from './device'
 import type { DeviceInfoService } from './device-info'
 import type { HttpService, NetworkService, RealtimeService } from './http'
+import type { ImageCacheService } from './image-cache'
 import type { LocationService } from './location'
 import type { PhotoFileService, PhotoPickerService } from './photos'
 import type { PushService } from './push'
@@ -16,6 +17,7 @@ export interface Services {
   deviceInfo: DeviceInfoService
   haptics: HapticsService
   http: HttpService
+  imageCache: ImageCacheService
   links: LinkService
   location: LocationService
   network: NetworkService

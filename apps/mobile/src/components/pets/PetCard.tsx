@@ -3,7 +3,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card, Pill, Text } from '@/components/ui'
+import { OverduePill } from '@/components/vet/OverduePill'
 import { useUnreadCount } from '@/hooks/api/use-inbox'
+import { useVetRecords } from '@/hooks/api/use-vet'
 import { usePhotoSource } from '@/hooks/use-photo-source'
 import { petText } from '@/i18n/pets'
 import { formatAge } from '@/lib/age'
@@ -18,6 +20,8 @@ import { PetStatusPill } from './PetStatusPill'
 export function PetCard({ pet, onPress }: { pet: Pet; onPress: () => void }): ReactNode {
   const source = usePhotoSource(pet.coverPhotoId, 1280)
   const unreadCount = useUnreadCount(pet.id)
+  const { data: vetRecords = [] } = useVetRecords(pet)
+  const overdueRecords = vetRecords.filter(({ dueStatus }) => dueStatus?.level === 'overdue')
   const age = formatAge(pet)
 
   return (
@@ -33,9 +37,12 @@ export function PetCard({ pet, onPress }: { pet: Pet; onPress: () => void }): Re
         <Text variant="small" color="onSurfaceVariant">
           {joinDetails(formatSpecies(pet), pet.breed)}
         </Text>
-        {unreadCount > 0 && (
+        {(unreadCount > 0 || overdueRecords.length > 0) && (
           <View style={[layout.wrap, styles.alerts]}>
-            <Pill icon={MessageCircle} label={petText.unreadMessages(unreadCount)} />
+            {unreadCount > 0 && (
+              <Pill icon={MessageCircle} label={petText.unreadMessages(unreadCount)} />
+            )}
+            <OverduePill overdueRecords={overdueRecords} />
           </View>
         )}
       </View>

@@ -4,6 +4,8 @@ export const queryKeys = {
   /** The prefix of everything that is cached for one pet. */
   petData: (petId: string) => ['pet', petId],
   photos: (petId: string) => ['pet', petId, 'photos'],
+  vetInfo: (petId: string) => ['pet', petId, 'vet-info'],
+  vetRecords: (petId: string) => ['pet', petId, 'vet-records'],
   /** The prefix of the inbox and every thread. */
   messaging: ['messaging'],
   inbox: ['messaging', 'inbox'],

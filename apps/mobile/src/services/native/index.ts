@@ -6,6 +6,7 @@ import { datePicker } from './date-picker'
 import { deviceInfo } from './device-info'
 import { haptics } from './haptics'
 import { sendRequest } from './http'
+import { imageCache } from './image-cache'
 import { links } from './links'
 import { location } from './location'
 import { createNetworkService } from './network'
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     deviceInfo,
     haptics,
     http: { baseUrl, sendRequest, uploadFile },
+    imageCache,
     links,
     location,
     network: createNetworkService(baseUrl),

@@ -7,7 +7,7 @@ import { petText } from '@/i18n/pets'
 import type { PetTab } from '@/navigation/types'
 import { spacing, useAppTheme } from '@/theme'
 
-const PET_TABS: PetTab[] = ['profile', 'gallery', 'qr']
+const PET_TABS: PetTab[] = ['profile', 'vet', 'gallery', 'qr']
 
 interface PetTabsProps {
   selectedTab: PetTab
