@@ -14,6 +14,7 @@ test.describe('with location allowed', () => {
 
   test('report and find a pet', async ({ page, context, owner }) => {
     await createPetWithCover(owner, { breed: 'Golden Retriever' })
+    await page.emulateMedia({ reducedMotion: 'no-preference' })
     await openApp(page, owner)
     await page.getByRole('button', { name: 'Biscuit' }).click()
     await pressButton(page, 'Mark as lost')

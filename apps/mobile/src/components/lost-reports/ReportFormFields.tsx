@@ -21,6 +21,8 @@ export function ReportFormFields({
   const lastSeenAt = useController({ control, name: 'lastSeenAt' })
   const location = useController({ control, name: 'location' })
   const radiusKm = useController({ control, name: 'radiusKm' })
+  const isSavedDeviceLocation =
+    location.field.value?.source === 'device' && !location.fieldState.isDirty
   return (
     <>
       <LastSeenField
@@ -32,7 +34,9 @@ export function ReportFormFields({
       <LocationPicker
         requestsLocationOnMount
         label={lostReportText.where}
-        hint={lostReportText.locationHint}
+        hint={
+          isSavedDeviceLocation ? lostReportText.savedLocationHint : lostReportText.locationHint
+        }
         value={location.field.value}
         error={location.fieldState.error?.message}
         onChange={location.field.onChange}

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants'
 import { differenceInMinutes } from 'date-fns/differenceInMinutes'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
@@ -5,12 +6,14 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { lostReportText } from '@/i18n/lost-reports'
 import type { Schemas } from '@/lib/api/types'
 
-const EXPIRY_WARNING_MINUTES = 3 * 24 * 60
+const EXPIRY_WARNING_MINUTES = 3 * minutesInDay
 
 export function formatMissingTime(lastSeenAt: string, now: Date): string {
-  if (differenceInMinutes(now, lastSeenAt) < 1) return lostReportText.justMissing
+  const minuteCount = differenceInMinutes(now, lastSeenAt)
+  if (minuteCount < 1) return lostReportText.justMissing
+  const unit = minuteCount >= minutesInDay ? 'day' : undefined
   return lostReportText.missingFor(
-    formatDistanceStrict(lastSeenAt, now, { roundingMethod: 'floor' })
+    formatDistanceStrict(lastSeenAt, now, { unit, roundingMethod: 'floor' })
   )
 }
 

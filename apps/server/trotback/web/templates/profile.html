@@ -73,6 +73,7 @@
   </dl>
   {% endif %}
   <small class="centered">Trotback passes your message on. You need no account.</small>
+  <a class="text-link" href="/report/{{ profile.code }}">{{ render_icon("flag") }} Report this page</a>
 </div>
 {% endblock %}
 
