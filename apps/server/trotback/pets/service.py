@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from trotback.clock import get_current_time
 from trotback.database import db
 from trotback.lost_reports.models import LostReport
+from trotback.messaging.notifications import publish_pet_thread_changes
 from trotback.pets.errors import InvalidCoverPhotoError, PetLimitError, PetNotFoundError
 from trotback.pets.models import Pet, PublicField
 from trotback.pets.schemas import PetCreateRequest, PetUpdateRequest
@@ -85,5 +86,6 @@ def apply_public_field_changes(
 
 def delete_pet(pet: Pet) -> None:
     schedule_media_deletion(Photo.pet_id == pet.id)
+    publish_pet_thread_changes(pet)
     record_tombstone(pet.id)
     db.session.delete(pet)
