@@ -5,6 +5,7 @@ import type { Schemas } from '@/lib/api/types'
 import type { PersistedCache } from '@/lib/cache/persisted-cache'
 import { queryKeys } from '@/lib/cache/query-keys'
 import { removeRow, upsertRow } from '@/lib/rows'
+import { buildVetRecordsQuery } from '@/lib/vet/queries'
 import type { VetRecord } from '@/lib/vet/types'
 
 import type { HandlersByType } from './operations'
@@ -18,15 +19,11 @@ export type VetOperation =
   | ({ type: 'updateVetRecord'; body: Schemas['VetRecordUpdateRequest'] } & RecordReference)
   | ({ type: 'deleteVetRecord' } & RecordReference)
 
+/** Leaves a list that was never loaded uncached, since a partial one would look complete. */
 function cacheRecord(cache: PersistedCache, record: VetRecord): Promise<void> {
-  return cache.updateQuery<VetRecord[]>(queryKeys.vetRecords(record.petId), (records = []) =>
-    upsertRow(records, record)
-  )
-}
-
-function evictRecord(cache: PersistedCache, { petId, recordId }: RecordReference): Promise<void> {
-  return cache.updateQuery<VetRecord[]>(queryKeys.vetRecords(petId), (records = []) =>
-    removeRow(records, recordId)
+  return cache.updateQuery<VetRecord[]>(
+    queryKeys.vetRecords(record.petId),
+    records => records && upsertRow(records, record)
   )
 }
 
@@ -41,6 +38,8 @@ export const vetHandlers: HandlersByType<VetOperation> = {
   },
   createVetRecord: {
     sendOperation: async ({ petId, body }, { api, cache }) => {
+      // Once the record leaves the outbox, only a cached list can show it.
+      await cache.ensureQuery(buildVetRecordsQuery(api, petId))
       const params = { path: { pet_id: petId } }
       const request = api.POST('/pets/{pet_id}/vet-records', { params, body })
       await cacheRecord(cache, await getResponseData(request))
@@ -49,20 +48,17 @@ export const vetHandlers: HandlersByType<VetOperation> = {
     getCreatedId: ({ body }) => body.id,
   },
   updateVetRecord: {
-    sendOperation: async (operation, { api, cache }) => {
-      const { recordId, body } = operation
+    sendOperation: async ({ recordId, body }, { api, cache }) => {
       try {
         const params = { path: { record_id: recordId } }
         const request = api.PATCH('/vet-records/{record_id}', { params, body })
         await cacheRecord(cache, await getResponseData(request))
       } catch (error) {
-        if (!hasErrorStatus(error, 404)) throw error
         // Another device deleted the record, so nothing will ever use the uploaded photo.
-        if (body.attachmentPhotoId) {
+        if (hasErrorStatus(error, 404) && body.attachmentPhotoId) {
           const params = { path: { photo_id: body.attachmentPhotoId } }
           await api.DELETE('/photos/{photo_id}', { params }).catch(ignoreNotFound)
         }
-        await evictRecord(cache, operation)
         throw error
       }
     },
@@ -73,10 +69,13 @@ export const vetHandlers: HandlersByType<VetOperation> = {
     getRequiredIds: ({ recordId, body }) => [recordId, body.attachmentPhotoId],
   },
   deleteVetRecord: {
-    sendOperation: async (operation, { api, cache }) => {
-      const params = { path: { record_id: operation.recordId } }
+    sendOperation: async ({ petId, recordId }, { api, cache }) => {
+      const params = { path: { record_id: recordId } }
       await api.DELETE('/vet-records/{record_id}', { params }).catch(ignoreNotFound)
-      await evictRecord(cache, operation)
+      await cache.updateQuery<VetRecord[]>(
+        queryKeys.vetRecords(petId),
+        records => records && removeRow(records, recordId)
+      )
     },
     describeOperation: ({ title }) => vetText.operations.deleteRecord(title),
     getRequiredIds: ({ recordId }) => [recordId],
