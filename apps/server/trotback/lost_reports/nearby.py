@@ -14,7 +14,6 @@ from trotback.lost_reports.nearby_schemas import (
     encode_cursor,
 )
 from trotback.lost_reports.nearby_statement import PAGE_SIZE, build_nearby_statement
-from trotback.tags.codes import build_public_url
 
 # In a dense area a small circle already fills the page, so the rest is never read or sorted.
 SEARCH_STEPS_KM = (2, 10)
@@ -48,7 +47,7 @@ def fetch_rows(query: NearbyQuery, search_radius_km: float, viewer_id: str) -> S
 def build_report_response(row: RowMapping) -> NearbyReportResponse:
     code = row["public_code"]
     photo_path = f"/public/{code}/photo" if row["has_photo"] else None
-    return NearbyReportResponse(**row, url=build_public_url(code), photo_path=photo_path)
+    return NearbyReportResponse(**row, photo_path=photo_path)
 
 
 def list_nearby_reports(query: NearbyQuery, *, viewer_id: str) -> NearbyReportListResponse:

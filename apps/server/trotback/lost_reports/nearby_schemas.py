@@ -43,7 +43,6 @@ class NearbyQuery(CoordinatesQuery):
 
 class NearbyReportResponse(ResponseSchema):
     public_code: str
-    url: str
     name: str
     species: Species
     species_other: str | None
