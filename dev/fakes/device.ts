@@ -1,4 +1,5 @@
 import type { LinkService, SharingService } from '@/services/device'
+import type { Unsubscribe } from '@/services/http'
 
 function recordValue<T>(values: T[], value: T): Promise<void> {
   values.push(value)
@@ -7,10 +8,22 @@ function recordValue<T>(values: T[], value: T): Promise<void> {
 
 export class FakeLinks implements LinkService {
   readonly openedUrls: string[] = []
+  launchUrl?: string
+  private listener?: (url: string) => void
 
   openInBrowser = (url: string): Promise<void> => recordValue(this.openedUrls, url)
   openExternalUrl = (url: string): Promise<void> => recordValue(this.openedUrls, url)
   openSettings = (): Promise<void> => recordValue(this.openedUrls, 'app-settings:')
+
+  subscribeToIncomingUrls(listener: (url: string) => void): Unsubscribe {
+    this.listener = listener
+    if (this.launchUrl) listener(this.launchUrl)
+    return () => (this.listener = undefined)
+  }
+
+  receiveUrl(url: string): void {
+    this.listener?.(url)
+  }
 }
 
 export class FakeSharing implements SharingService {

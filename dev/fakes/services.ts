@@ -8,6 +8,7 @@ import { FakeLocation } from './location'
 import { FakeNetwork, FakeRealtime } from './network'
 import { FakePhotoPicker, InMemoryPhotoFiles } from './photos'
 import { FakePush } from './push'
+import { FakeScanner } from './scanner'
 import { InMemoryStorage } from './storage'
 
 class FakeDatePicker {
@@ -40,6 +41,7 @@ export class FakeServices implements Services {
   photoPicker = new FakePhotoPicker()
   push = new FakePush()
   realtime = new FakeRealtime()
+  scanner = new FakeScanner()
   secureStorage = new InMemoryStorage()
   sharing = new FakeSharing()
   splashScreen = new FakeSplashScreen()

@@ -7,6 +7,7 @@ import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog'
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary'
 import { Toast } from '@/components/ui/Toast'
 import { RootNavigator } from '@/navigation/RootNavigator'
+import { TagLinkListener } from '@/navigation/tag-links'
 import { ServicesProvider, useServices } from '@/providers/ServicesProvider'
 import { SessionProvider } from '@/providers/SessionProvider'
 import { ThemeProvider } from '@/providers/ThemeProvider'
@@ -27,6 +28,7 @@ export function App({ services }: { services: Services }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesProvider value={services}>
+            <TagLinkListener />
             <ThemeProvider>
               <ErrorBoundary onError={services.splashScreen.hideSplashScreen}>
                 <SessionProvider>

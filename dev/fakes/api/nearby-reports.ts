@@ -14,7 +14,6 @@ export function insertNearbyReport(
   const publicCode = String(tables.nearbyReports.length).padStart(10, 'N')
   const report: NearbyReport = {
     publicCode,
-    url: `https://trotback.example/t/${publicCode}`,
     name: 'Pepper',
     species: 'dog',
     speciesOther: null,

@@ -5,6 +5,7 @@ import { createNearbyReportRoutes } from './nearby-reports'
 import { createPetRoutes } from './pets'
 import { createPhotoRoutes } from './photos'
 import { createPlaceRoutes } from './places'
+import { createPublicProfileRoutes } from './public-profiles'
 import type { Tables } from './tables'
 import type { Routes } from './types'
 import { createVetRoutes } from './vet'
@@ -19,5 +20,6 @@ export function createRoutes(tables: Tables): Routes {
     ...createPhotoRoutes(tables),
     ...createPlaceRoutes(tables),
     ...createVetRoutes(tables),
+    ...createPublicProfileRoutes(tables),
   }
 }

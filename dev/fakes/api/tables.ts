@@ -11,6 +11,7 @@ export class Tables {
   pets = new Map<string, Schemas['PetResponse']>()
   photos = new Map<string, Schemas['PhotoResponse']>()
   places = buildPlaces()
+  publicProfiles = new Map<string, Schemas['PublicProfileResponse']>()
   finderThreads = new Map<string, Schemas['FinderThreadResponse']>()
   threads = new Map<string, Schemas['ThreadResponse']>()
   vetInfo = new Map<string, Schemas['VetInfoResponse']>()

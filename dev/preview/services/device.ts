@@ -15,6 +15,11 @@ export const links: LinkService = {
   openInBrowser: openWindow,
   openExternalUrl: openWindow,
   openSettings: () => Promise.resolve(window.alert('On a phone, this opens the app’s settings.')),
+  // Opening /t/CODE on the preview's port stands for a launch by a tag link.
+  subscribeToIncomingUrls: listener => {
+    listener(window.location.href)
+    return () => undefined
+  },
 }
 
 export const sharing: SharingService = {

@@ -10,6 +10,7 @@ import { links, network, sharing } from './device'
 import { location } from './location'
 import { createPhotoFileService } from './photo-files'
 import { push } from './push'
+import { scanner } from './scanner'
 import { secureStorage, storage } from './storage'
 import { uploadFile } from './upload'
 
@@ -31,6 +32,7 @@ export async function createBrowserServices(): Promise<Services> {
     photoPicker,
     push,
     realtime: createRealtimeService(baseUrl),
+    scanner,
     secureStorage,
     sharing,
     splashScreen: { hideSplashScreen: () => undefined },

@@ -8,9 +8,11 @@ import { useIsModalOpen } from '@/hooks/use-modal-behavior'
 import { useSessionState } from '@/providers/SessionProvider'
 import { FinderThreadScreen } from '@/screens/FinderThreadScreen'
 import { ClinicFormScreen } from '@/screens/ClinicFormScreen'
+import { FoundPetScreen } from '@/screens/FoundPetScreen'
 import { PetDetailScreen } from '@/screens/PetDetailScreen'
 import { PetFormScreen } from '@/screens/PetFormScreen'
 import { PosterScreen } from '@/screens/PosterScreen'
+import { PublicProfileScreen } from '@/screens/PublicProfileScreen'
 import { ReportLostScreen } from '@/screens/ReportLostScreen'
 import { ReplyNotificationScreen } from '@/screens/ReplyNotificationScreen'
 import { RequestCodeScreen } from '@/screens/RequestCodeScreen'
@@ -23,6 +25,7 @@ import { WelcomeScreen } from '@/screens/WelcomeScreen'
 import { layout, useAppTheme } from '@/theme'
 
 import { TabNavigator } from './TabNavigator'
+import { TagLinkDispatcher } from './tag-links'
 import type { StackParamList } from './types'
 
 const Stack = createNativeStackNavigator<StackParamList>()
@@ -72,7 +75,10 @@ export function RootNavigator(): ReactNode {
               </>
             )}
             <Stack.Screen name="FinderThread" component={FinderThreadScreen} />
+            <Stack.Screen name="FoundPet" component={FoundPetScreen} />
+            <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
           </Stack.Navigator>
+          <TagLinkDispatcher />
         </View>
       </Portal.Host>
     </NavigationContainer>

@@ -28,6 +28,8 @@ export type StackParamList = {
   PetDetail: { petId: string; tab?: PetTab }
   Poster: { petId: string }
   Thread: { threadId: string }
+  FoundPet: undefined
+  PublicProfile: { code: string }
   FinderThread: { threadToken: string }
   ReplyNotification: { threadId: string }
 }

@@ -7,6 +7,7 @@ import { useServices } from '@/providers/ServicesProvider'
 const pushDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), threadId: z.string() }),
   z.object({ type: z.literal('reply'), threadId: z.string() }),
+  z.object({ type: z.literal('lost_alert'), code: z.string() }),
   z.object({ type: z.literal('pet'), petId: z.string() }),
   z.object({ type: z.literal('vet_reminder'), petId: z.string() }),
 ])
@@ -17,6 +18,8 @@ function buildTapAction(data: z.infer<typeof pushDataSchema>): StackActionType {
       return StackActions.push('Thread', { threadId: data.threadId })
     case 'reply':
       return StackActions.push('ReplyNotification', { threadId: data.threadId })
+    case 'lost_alert':
+      return StackActions.push('PublicProfile', { code: data.code })
     case 'pet':
       return StackActions.push('PetDetail', { petId: data.petId })
     case 'vet_reminder':

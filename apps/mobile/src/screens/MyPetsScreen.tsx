@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { PetList } from '@/components/pets/PetList'
-import { Button, Screen, TabHeader } from '@/components/ui'
+import { Button, IconButton, Screen, TabHeader } from '@/components/ui'
 import { commonText } from '@/i18n/common'
+import { foundPetText } from '@/i18n/found-pet'
 import { petText } from '@/i18n/pets'
 import { radii, spacing } from '@/theme'
 
@@ -19,6 +21,12 @@ export function MyPetsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={commonText.tabs.MyPets}>
+        <IconButton
+          variant="outlined"
+          icon={ScanLine}
+          label={foundPetText.title}
+          onPress={() => navigation.navigate('FoundPet')}
+        />
         <Button
           isCompact
           icon={Plus}

@@ -1,15 +1,18 @@
 import Info from 'lucide-react-native/icons/info'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import QrCode from 'lucide-react-native/icons/qr-code'
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration'
+import { SavedThreadList } from '@/components/found-pet/SavedThreadList'
 import { Button, IconDisc, Notice, Screen, Text } from '@/components/ui'
 import { authText } from '@/i18n/auth'
 import { commonText } from '@/i18n/common'
+import { foundPetText } from '@/i18n/found-pet'
 import type { ScreenProps } from '@/navigation/types'
 import { useSessionState } from '@/providers/SessionProvider'
 import { layout, spacing } from '@/theme'
@@ -26,6 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
+        <SavedThreadList />
         <WelcomeIllustration />
         <View>
           <Text role="heading" variant="display" align="center">
@@ -52,12 +56,23 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           label={authText.createAccount}
           onPress={() => navigation.navigate('RequestCode', { purpose: 'signUp' })}
         />
-        <Button
-          isCompact
-          variant="outlined"
-          label={authText.signIn}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <View style={layout.wrap}>
+          <Button
+            isCompact
+            variant="outlined"
+            label={authText.signIn}
+            onPress={() => navigation.navigate('SignIn')}
+            style={styles.secondaryAction}
+          />
+          <Button
+            isCompact
+            variant="tonal"
+            icon={ScanLine}
+            label={foundPetText.title}
+            onPress={() => navigation.navigate('FoundPet')}
+            style={styles.secondaryAction}
+          />
+        </View>
       </View>
     </Screen>
   )
@@ -66,4 +81,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
   actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  secondaryAction: { flexGrow: 1, minWidth: '42%' },
 })

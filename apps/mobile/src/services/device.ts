@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './http'
+
 export type HapticEffect = 'selection' | 'light' | 'medium' | 'success' | 'error'
 
 export interface HapticsService {
@@ -9,6 +11,8 @@ export interface LinkService {
   /** Hands `url` (tel:, mailto:, a maps link) to another app. Rejects if none handles it. */
   openExternalUrl: (url: string) => Promise<void>
   openSettings: () => Promise<void>
+  /** Passes the URL that launched the app, and then each URL that the running app receives. */
+  subscribeToIncomingUrls: (listener: (url: string) => void) => Unsubscribe
 }
 
 export interface SharingService {

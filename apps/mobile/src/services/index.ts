@@ -7,6 +7,7 @@ import type { ImageCacheService } from './image-cache'
 import type { LocationService } from './location'
 import type { PhotoFileService, PhotoPickerService } from './photos'
 import type { PushService } from './push'
+import type { ScannerService } from './scanner'
 import type { SplashScreenService } from './splash-screen'
 import type { SecureStorage, Storage } from './storage'
 
@@ -25,6 +26,7 @@ export interface Services {
   photoPicker: PhotoPickerService
   push: PushService
   realtime: RealtimeService
+  scanner: ScannerService
   secureStorage: SecureStorage
   sharing: SharingService
   splashScreen: SplashScreenService

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -10,8 +11,6 @@ import { useCurrentTime } from '@/hooks/use-current-time'
 import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { commonText } from '@/i18n/common'
-import { useServices } from '@/providers/ServicesProvider'
-import { showErrorToast } from '@/store/toast-store'
 import { layout, spacing } from '@/theme'
 
 import { NearbyReportCard } from './NearbyReportCard'
@@ -23,7 +22,7 @@ interface NearbyListProps {
 }
 
 export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): ReactNode {
-  const { links } = useServices()
+  const navigation = useNavigation()
   const distanceUnit = useDistanceUnit()
   const now = useCurrentTime()
   const query = useNearbyReports(filter)
@@ -70,7 +69,7 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
               report={item}
               now={now}
               distanceUnit={distanceUnit}
-              onPress={() => void links.openInBrowser(item.url).catch(showErrorToast)}
+              onPress={() => navigation.navigate('PublicProfile', { code: item.publicCode })}
             />
           </ListEntrance>
         )}

@@ -14,6 +14,7 @@ import { photoFiles } from './photo-files'
 import { photoPicker } from './photo-picker'
 import { createPushService } from './push'
 import { createRealtimeService } from './realtime'
+import { scanner } from './scanner'
 import { secureStorage } from './secure-storage'
 import { sharing } from './sharing'
 import { createSplashScreenService } from './splash-screen'
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     photoPicker,
     push: createPushService(),
     realtime: createRealtimeService(baseUrl),
+    scanner,
     secureStorage,
     sharing,
     splashScreen: createSplashScreenService(),

@@ -11,4 +11,9 @@ export const links: LinkService = {
     await Linking.openURL(url)
   },
   openSettings: () => Linking.openSettings(),
+  subscribeToIncomingUrls: listener => {
+    void Linking.getInitialURL().then(url => url && listener(url))
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url))
+    return () => subscription.remove()
+  },
 }
