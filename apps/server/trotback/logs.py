@@ -2,34 +2,25 @@
 
 import logging
 import time
-import traceback
-from typing import Any
 from uuid import uuid4
 
 from flask import Flask, Response, g, has_request_context, request
-from pythonjsonlogger.json import JsonFormatter
+
+from trotback.log_format import RedactingJsonFormatter
 
 logger = logging.getLogger("trotback.request")
 
 
-class RedactingJsonFormatter(JsonFormatter):
-    def __init__(self) -> None:
-        super().__init__("%(levelname)s %(name)s %(message)s", timestamp=True)
-
-    def format(self, record: logging.LogRecord) -> str:
-        if has_request_context():
-            record.request_id = g.get("request_id")
-        return super().format(record)
-
-    def formatException(self, ei: Any) -> str:  # noqa: N802
-        """Omit the exception's message, in which libraries quote the offending values."""
-        error_type, _, error_traceback = ei
-        return "".join([*traceback.format_tb(error_traceback), error_type.__name__])
+def add_request_id(record: logging.LogRecord) -> bool:
+    if has_request_context():
+        record.request_id = g.get("request_id")
+    return True
 
 
 def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingJsonFormatter())
+    handler.addFilter(add_request_id)
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
     logging.getLogger("trotback").setLevel(logging.INFO)
     # APScheduler warns at every tick that it skips while a long job is still running.

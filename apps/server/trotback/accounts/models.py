@@ -35,4 +35,6 @@ class User(Base):
     home_area_label: Mapped[str | None]
     distance_unit: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.KILOMETRES)
     time_zone: Mapped[str] = mapped_column(default="UTC")
+    # Set while the operator has disabled the account.
+    disabled_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -21,6 +21,12 @@ class InvalidCredentialsError(ApiError):
     field_name = "password"
 
 
+class AccountDisabledError(ApiError):
+    status_code = 403
+    code = "account_disabled"
+    user_message = "This account has been disabled. Our terms say how to contact us"
+
+
 class CommonPasswordError(ApiError):
     status_code = 422
     code = "common_password"

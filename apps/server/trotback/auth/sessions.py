@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy import delete, select
 
 from trotback.accounts.models import User
+from trotback.auth.errors import AccountDisabledError
 from trotback.auth.models import UserSession
 from trotback.clock import get_current_time
 from trotback.database import db
@@ -19,6 +20,10 @@ LAST_USED_RESOLUTION = timedelta(days=1)
 
 def start_session(user: User) -> str:
     """Return the bearer token of a new session for `user`."""
+    # FOR SHARE, so that disabling the account waits for this session and then ends it.
+    disabled_at = select(User.disabled_at).where(User.id == user.id).with_for_update(read=True)
+    if db.session.scalar(disabled_at) is not None:
+        raise AccountDisabledError(f"User with id={user.id} is disabled")
     token = generate_token()
     db.session.add(UserSession(user=user, token_hash=hash_token(token)))
     return token

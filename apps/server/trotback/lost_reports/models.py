@@ -67,6 +67,8 @@ class LostReport(Base):
     description: Mapped[str | None]
     opened_at: Mapped[datetime] = mapped_column(default=get_current_time)
     closed_at: Mapped[datetime | None]
+    # When the operator closed the report as false.
+    moderated_at: Mapped[datetime | None]
     expires_at: Mapped[datetime] = mapped_column(default=compute_expiry_time)
     is_expiry_warning_sent: Mapped[bool] = mapped_column(default=False)
     has_pending_alerts: Mapped[bool] = mapped_column(default=False)

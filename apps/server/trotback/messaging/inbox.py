@@ -43,8 +43,9 @@ def list_thread_summaries(
         Message.sender_role != viewer_role,
         Message.read_at.is_(None),
     )
+    is_closed = Thread.abuse_reports.any() | Pet.is_owner_disabled
     rows = db.session.execute(
-        select(Thread, last_message, unread_count.scalar_subquery(), Thread.abuse_reports.any())
+        select(Thread, last_message, unread_count.scalar_subquery(), is_closed)
         .join(Thread.pet)
         .join(last_message, true())
         .where(thread_filter)

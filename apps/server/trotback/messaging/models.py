@@ -83,4 +83,4 @@ class Thread(Base):
 
     @property
     def is_closed(self) -> bool:
-        return bool(self.abuse_reports)
+        return bool(self.abuse_reports) or self.pet.is_owner_disabled

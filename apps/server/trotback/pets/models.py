@@ -2,9 +2,10 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, exists
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from trotback.accounts.models import User
 from trotback.clock import get_current_time
 from trotback.database import Base
 from trotback.lost_reports.models import LostReport
@@ -74,6 +75,10 @@ class Pet(EditableRow, Base):
     )
     status: Mapped[PetStatus] = mapped_column(default=PetStatus.HOME)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    is_owner_disabled: Mapped[bool] = column_property(
+        exists().where(User.id == owner_id, User.disabled_at.is_not(None)).correlate_except(User),
+        deferred=True,
+    )
 
     tag: Mapped[QrTag] = relationship(
         primaryjoin="and_(Pet.id == QrTag.pet_id, QrTag.active)", viewonly=True

@@ -26,6 +26,7 @@ def find_active_code(text: str) -> ActiveCode | None:
     if code is None:
         return None
     pets = select(Pet).outerjoin(Pet.lost_report).options(contains_eager(Pet.lost_report))
+    pets = pets.where(~Pet.is_owner_disabled)
     if pet := db.session.scalar(pets.join(Pet.tag).where(QrTag.code == code)):
         return ActiveCode(code, ThreadSource.TAG, pet)
     if pet := db.session.scalar(pets.where(LostReport.public_code == code)):
