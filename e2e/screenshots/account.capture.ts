@@ -17,6 +17,7 @@ test('alert settings', async ({ page, owner }) => {
   await pressButton(page, 'Turn on alerts')
   await page.getByRole('button', { name: 'Home area' }).waitFor()
   await captureScreen(page, 'account-alerts-on')
+  await page.getByText('Home area saved').waitFor({ state: 'hidden' })
   await page.getByRole('button', { name: 'Alert radius' }).click()
   await captureScreen(page, 'account-alert-radius')
 })

@@ -8,6 +8,7 @@ import { usePushPermission } from './use-push'
 interface NotificationSetting {
   /** True only if both the account's setting and the system permission allow pushes. */
   isEnabled: boolean
+  isDisabledOnAccount: boolean
   isSaving: boolean
   permission: PermissionStatus | undefined
   setIsEnabled: (isEnabled: boolean) => void
@@ -29,6 +30,7 @@ export function useNotificationSetting(): NotificationSetting {
 
   return {
     isEnabled: permission === 'granted' && Boolean(account?.notificationsEnabled),
+    isDisabledOnAccount: account?.notificationsEnabled === false,
     isSaving: updateAccount.isPending,
     permission,
     setIsEnabled,

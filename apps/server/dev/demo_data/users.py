@@ -10,7 +10,15 @@ def create_demo_users() -> dict[str, User]:
     """Return the users by display name."""
     password_hash = hash_password(DEMO_PASSWORD)
     users = {
-        name: User(email=email, display_name=name, password_hash=password_hash)
+        name: User(
+            email=email,
+            display_name=name,
+            password_hash=password_hash,
+            lost_alerts_enabled=True,
+            home_lat=53.82,
+            home_lng=-1.58,
+            home_area_label="Headingley",
+        )
         for email, name in DEMO_NAMES_BY_EMAIL.items()
     }
     db.session.add_all(users.values())

@@ -9,11 +9,12 @@ import { layout } from '@/theme'
 
 /** Gives the reason before the system's permission prompt. */
 export function PushPrompt({ explainsDenial = false }: { explainsDenial?: boolean }): ReactNode {
-  const { permission, setIsEnabled } = useNotificationSetting()
+  const { permission, isDisabledOnAccount, setIsEnabled } = useNotificationSetting()
 
   if (permission === 'denied' && explainsDenial)
     return <PermissionNotice message={notificationText.denied} />
-  if (permission !== 'undetermined') return null
+  const isVisible = permission === 'undetermined' || (explainsDenial && isDisabledOnAccount)
+  if (!isVisible) return null
   return (
     <Card style={layout.stack}>
       <View style={layout.row}>

@@ -1,3 +1,5 @@
+import { insertThread } from '@dev/fakes/api/messaging'
+import { insertPet } from '@dev/fakes/api/pets'
 import { FakeServices } from '@dev/fakes/services'
 import { screen } from '@testing-library/react-native'
 
@@ -67,6 +69,18 @@ describe('the notifications switch', () => {
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen()
     expect(screen.getByRole('switch', { name })).toBeChecked()
   })
+})
+
+test('the Inbox offers to turn the account’s notifications back on', async () => {
+  services.push.permission = 'granted'
+  account.notificationsEnabled = false
+  insertThread(services.http.tables, insertPet(services.http.tables).id)
+  await renderApp(services)
+  await pressControl('tab', /^Inbox/)
+
+  await pressButton('Turn on notifications')
+
+  expect(account.notificationsEnabled).toBe(true)
 })
 
 describe('lost pet alerts', () => {
