@@ -3,7 +3,7 @@ export const posterText = {
   poster: 'Poster',
   shareTitle: 'Spread the word',
   shareLink: 'Share link',
-  shareLinkHint: 'For messages and neighbourhood groups',
+  shareLinkHint: 'For messages and local groups',
   shareImage: 'Share image',
   shareImageHint: 'A square picture for social apps',
   copyLink: 'Copy link',

@@ -31,6 +31,7 @@ export function ArtworkPhoto({ pet, iconSizeMm }: ArtworkPhotoProps): ReactNode 
         <Image
           testID="artwork-photo"
           source={source}
+          loading="eager"
           cachePolicy="memory-disk"
           contentPosition={{ top: '30%', left: '50%' }}
           onLoad={() => onStatusChange?.('loaded')}

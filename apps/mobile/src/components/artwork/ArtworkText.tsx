@@ -13,7 +13,10 @@ interface ArtworkTextProps {
   children: string
   /** The largest font size. */
   sizeMm: number
-  /** The text shrinks until it is no taller than this many lines of `sizeMm`. */
+  /**
+   * The text shrinks until it is no taller than this many lines of `sizeMm`. The parent must be
+   * taller than that, because native layout clamps the measured height to the parent's.
+   */
   lineCount?: number
   weight?: keyof typeof fontFamilies
   color?: ColorName

@@ -10,7 +10,7 @@ import { layout } from '@/theme'
 
 const TAB_COUNT = 6
 const TAB_WIDTH = PAGE_SIZE.width / TAB_COUNT
-const TAB_HEIGHT = 46 * MM
+const TAB_HEIGHT = 48 * MM
 const TAB_OFFSETS = Array.from({ length: TAB_COUNT }, (_, index) => index * TAB_WIDTH)
 // A path, because iOS draws a dashed border only on all four sides of a view.
 const CUT_LINE_PATH = [
@@ -47,6 +47,6 @@ export function TearOffTabs({ content }: { content: PosterContent }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', height: TAB_HEIGHT },
+  row: { flexDirection: 'row', height: TAB_HEIGHT, paddingBottom: 1.5 * MM },
   header: { paddingTop: 2 * MM, paddingHorizontal: 2 * MM },
 })

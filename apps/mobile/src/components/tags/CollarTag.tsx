@@ -7,7 +7,7 @@ import { artworkColors, CUT_LINE_STYLE, MM } from '@/components/artwork/tokens'
 import type { Schemas } from '@/lib/api/types'
 import { layout } from '@/theme'
 
-export const SMALL_TAG_SIZE_MM = { width: 30, height: 48 } as const
+export const SMALL_TAG_SIZE_MM = { width: 30, height: 49 } as const
 
 interface CollarTagProps {
   petName: string
@@ -23,7 +23,7 @@ export function CollarTag({ petName, tag, scale }: CollarTagProps): ReactNode {
     <View
       style={[styles.tag, { width: width * unit, height: height * unit, borderRadius: 4 * unit }]}
     >
-      <View style={[styles.header, { height: 11.5 * unit, paddingTop: 2 * unit }]}>
+      <View style={[styles.header, { height: 12.5 * unit, paddingTop: 2 * unit }]}>
         <View style={[styles.hole, { width: 3 * unit, borderRadius: 1.5 * unit }]} />
         <View style={[layout.fill, layout.center, { paddingHorizontal: 1.5 * unit }]}>
           <ArtworkText sizeMm={4.4 * scale} weight="bold" color="onBrand" align="center">
