@@ -3,11 +3,8 @@ import type { Page } from '@playwright/test'
 import { printArtwork, saveArtwork } from '../support/artwork'
 import { captureScreen } from './capture-screen'
 
-const LETTER_VIEWPORT = { width: 816, height: 1056 }
-
 export async function capturePrintedPage(page: Page, name: string) {
   const printedPage = await printArtwork(page)
-  await printedPage.setViewportSize(LETTER_VIEWPORT)
   await captureScreen(printedPage, name)
   await printedPage.close()
 }

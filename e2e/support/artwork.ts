@@ -4,6 +4,8 @@ import type { Page } from '@playwright/test'
 
 import { pressButton } from './fixtures'
 
+const LETTER_VIEWPORT = { width: 816, height: 1056 }
+
 export const LONGEST_NAME = 'Lord Bartholomew Wigglesworth Montgomery'
 export const LONGEST_DESCRIPTION =
   'Slipped out of the back gate during the fireworks and is very nervous, so please don’t chase or call.\n'
@@ -27,6 +29,7 @@ export async function printArtwork(page: Page) {
   await pressButton(page, 'Print')
   const html = await page.locator('#print-frame').getAttribute('srcdoc')
   const printedPage = await page.context().newPage()
+  await printedPage.setViewportSize(LETTER_VIEWPORT)
   // The image is a blob of the preview's origin.
   await printedPage.goto('/metadata.json')
   await printedPage.setContent(html!)
