@@ -103,6 +103,13 @@ test.describe('a gallery of two photos', () => {
       .toMatchObject([{ caption: 'First snow' }, { caption: null }])
   })
 
+  test('opens a photo at the size of the screen', async ({ page }) => {
+    await pressButton(page, 'Photo 1')
+    const photo = page.getByRole('img', { name: 'Photo 1' })
+
+    await expect.poll(async () => (await photo.boundingBox())?.height).toBeGreaterThan(600)
+  })
+
   test('zooms on a double tap', async ({ page }) => {
     await pressButton(page, 'Photo 1')
     const photo = page.getByRole('img', { name: 'Photo 1' })

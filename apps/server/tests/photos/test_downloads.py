@@ -20,3 +20,10 @@ def test_matching_etag_returns_304(owner, owner_client):
     etag = owner_client.get(path).headers["ETag"]
 
     assert owner_client.get(path, headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_owner_photo_is_cacheable_only_by_its_session(owner_client, pet):
+    response = owner_client.get(f"/photos/{create_photo(pet).id}")
+
+    assert response.headers["Cache-Control"] == "private, max-age=31536000, immutable"
+    assert "Authorization" in response.vary

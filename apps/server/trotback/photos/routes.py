@@ -70,7 +70,11 @@ def reorder_photos(pet_id: UUID, body: PhotoOrderRequest) -> PhotoListResponse:
 def get_photo(photo_id: UUID, query: PhotoSizeQuery) -> Response:
     """Return one of the user's photos."""
     photo = service.get_owned_photo(photo_id, owner_id=get_current_user_id())
-    return build_photo_response(photo, query.w)
+    response = build_photo_response(photo, query.w)
+    # The pixels of an id never change, so the owner's session may reuse them without a connection.
+    response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
+    response.vary.add("Authorization")
+    return response
 
 
 @blueprint.patch("/photos/<uuid:photo_id>")

@@ -18,6 +18,7 @@ interface PhotoPagerProps {
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): ReactNode {
   const { width } = useWindowDimensions()
   const listRef = useRef<FlatList<Photo>>(null)
+  const [height, setHeight] = useState<number>()
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null)
   const isZoomed = zoomedPhotoId === photos[index]?.id
 
@@ -45,12 +46,13 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
           length: width,
           offset: width * pageIndex,
         })}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           onIndexChange(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
         }
         renderItem={({ item, index: pageIndex }) => (
-          <View aria-hidden={pageIndex !== index} style={{ width }}>
+          <View aria-hidden={pageIndex !== index} style={{ width, height }}>
             <ZoomablePhoto
               photoId={item.id}
               label={item.caption ?? galleryText.photoNumber(pageIndex)}
