@@ -1,6 +1,7 @@
 import type { ImageSource } from 'expo-image'
 import { useMemo } from 'react'
 
+import { buildRemotePhotoSource } from '@/lib/remote-photo-source'
 import { useServices } from '@/providers/ServicesProvider'
 import { useSession } from '@/providers/SessionProvider'
 
@@ -20,10 +21,6 @@ export function usePhotoSource(photoId: string | null, width: PhotoWidth): Image
   return useMemo(() => {
     if (!photoId) return null
     if (isQueued) return { uri: photoFiles.getPhotoUri(userId, photoId) }
-    return {
-      uri: `${http.baseUrl}/photos/${photoId}?w=${width}`,
-      headers: api.authHeaders,
-      cacheKey: `${photoId}-${width}`,
-    }
+    return buildRemotePhotoSource(http.baseUrl, api, photoId, width)
   }, [api, http, isQueued, photoFiles, photoId, userId, width])
 }

@@ -12,7 +12,7 @@ export interface HttpRequest extends BaseRequest {
 }
 
 export interface UploadRequest extends BaseRequest {
-  /** A local JPEG, sent as the multipart field `file`. */
+  /** A local JPEG or PNG, sent as the multipart field `file`. */
   fileUri: string
   fields: Record<string, string>
   onProgress: (fraction: number) => void

@@ -26,7 +26,7 @@ export interface PhotoPickerService {
 
 /** Holds each photo from the moment it is queued until the server confirms it. */
 export interface PhotoFileService {
-  /** Stores a resized JPEG where the system does not purge it. Rejects with PhotoFileError. */
+  /** Stores a resized copy where the system does not purge it. Rejects with PhotoFileError. */
   storePhoto: (userId: string, photoId: string, photo: PickedPhoto) => Promise<void>
   getPhotoUri: (userId: string, photoId: string) => string
   deletePhoto: (userId: string, photoId: string) => void

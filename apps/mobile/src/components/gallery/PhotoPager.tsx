@@ -35,6 +35,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
         ref={listRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         scrollEnabled={!isZoomed}
         showsHorizontalScrollIndicator={false}
         data={photos}

@@ -11,7 +11,8 @@ function getUserDirectory(userId: string): Directory {
 }
 
 function getPhotoFile(userId: string, photoId: string): File {
-  return new File(getUserDirectory(userId), `${photoId}.jpg`)
+  // JPEG or PNG: the image view and the server both detect the format from the content.
+  return new File(getUserDirectory(userId), `${photoId}.image`)
 }
 
 export const photoFiles: PhotoFileService = {

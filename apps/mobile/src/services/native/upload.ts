@@ -6,7 +6,7 @@ export function uploadFile(request: UploadRequest): Promise<HttpResponse> {
   return new File(request.fileUri).upload(request.url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
-    mimeType: 'image/jpeg',
+    mimeType: 'application/octet-stream',
     parameters: request.fields,
     headers: request.headers,
     signal: request.signal,

@@ -42,7 +42,7 @@ beforeEach(() => {
 test('a photo is stored in the document directory, under its id', async () => {
   await photoFiles.storePhoto('user-1', 'photo-1', PHOTO)
 
-  expect([...mockDisk.uris]).toEqual(['file:///documents/pending-photos-v1/user-1/photo-1.jpg'])
+  expect([...mockDisk.uris]).toEqual(['file:///documents/pending-photos-v1/user-1/photo-1.image'])
 })
 
 test('a full disk rejects with writeFailed', async () => {

@@ -4,7 +4,7 @@ const mockResize = jest.fn()
 const mockSave = jest.fn(() => Promise.resolve({ uri: 'file:///resized.jpg' }))
 
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: () => ({
       resize: mockResize,
@@ -27,6 +27,15 @@ test.each([
   await resizePhoto({ uri: 'file:///picked.heic', width, height })
 
   expect(mockResize.mock.calls).toEqual(expectedCalls)
+})
+
+test.each([
+  ['image/heic', 'jpeg'],
+  ['image/png', 'png'],
+])('%s is saved as %s', async (mimeType, expectedFormat) => {
+  await resizePhoto({ uri: 'file:///picked', width: 4, height: 3, mimeType })
+
+  expect(mockSave).toHaveBeenLastCalledWith(expect.objectContaining({ format: expectedFormat }))
 })
 
 test('a GIF is refused', async () => {
