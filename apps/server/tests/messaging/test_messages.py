@@ -4,6 +4,9 @@ import pytest
 
 from tests.factories.messages import build_message_body, contact_owner, get_first_thread_id
 from tests.factories.photos import create_cover_photo
+from trotback.messaging.threads import Finder, open_thread
+from trotback.public_profiles.codes import get_active_code
+from trotback.public_profiles.errors import InactiveCodeError
 
 
 def test_finder_message_appears_in_inbox_with_coordinates(client, owner_client, pet):
@@ -91,3 +94,11 @@ def test_sighting_in_future_returns_422(client, pet):
     response = contact_owner(client, pet.tag.code, seenAt="2999-01-01T00:00:00Z")
 
     assert response.json["fields"] == {"seenAt": "That time is in the future"}
+
+
+def test_open_thread_rejects_pet_deleted_after_code_lookup(owner_client, pet):
+    active_code = get_active_code(pet.tag.code)
+    owner_client.delete(f"/pets/{pet.id}")
+
+    with pytest.raises(InactiveCodeError):
+        open_thread(active_code, Finder("a" * 43))

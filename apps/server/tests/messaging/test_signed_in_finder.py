@@ -4,6 +4,7 @@ from tests.factories.accounts import create_push_token, create_user
 from tests.factories.lost_reports import create_lost_report
 from tests.factories.messages import contact_owner, get_first_thread_id, send_owner_reply
 from tests.factories.photos import create_cover_photo
+from tests.support.queries import count_queries
 from trotback.notifications.push_delivery import deliver_pending_pushes
 
 
@@ -60,3 +61,19 @@ def test_reply_pushes_thread_id_to_finder(finder, finder_client, owner_client, s
 
     expected_data = {"type": "reply", "threadId": get_first_thread_id(finder_client)}
     assert [push.data for push in sent_pushes] == [expected_data]
+
+
+def test_finder_loses_photo_when_pet_is_found(finder_client, owner_client, pet):
+    assert finder_client.get("/inbox").json["items"][0]["photoPath"] is not None
+
+    owner_client.post(f"/pets/{pet.id}/found")
+
+    assert finder_client.get("/inbox").json["items"][0]["photoPath"] is None
+
+
+def test_inbox_query_count_is_independent_of_thread_count(finder_client):
+    expected_query_count = count_queries(finder_client, "/inbox")
+    for _ in range(3):
+        contact_owner(finder_client, create_lost_report().public_code)
+
+    assert count_queries(finder_client, "/inbox") == expected_query_count

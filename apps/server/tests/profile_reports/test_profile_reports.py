@@ -57,3 +57,7 @@ def test_form_without_reason_keeps_details(client, code):
 
     assert "Choose a reason" in response.text
     assert "Asks for money</textarea>" in response.text
+
+
+def test_public_page_links_to_form(client, code):
+    assert f'href="/report/{code}"' in client.get(f"/t/{code}").text

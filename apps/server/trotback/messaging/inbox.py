@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, func, select, true
-from sqlalchemy.orm import aliased, selectinload
+from sqlalchemy.orm import aliased, joinedload, selectinload
 
 from trotback.database import db
 from trotback.messaging.models import Message, ParticipantRole, Thread
@@ -12,9 +12,8 @@ from trotback.messaging.schemas import (
     InboxThreadResponse,
     MessageResponse,
 )
-from trotback.messaging.threads import build_finder_message, build_thread_token
+from trotback.messaging.threads import build_finder_message, build_thread_token, find_thread_code
 from trotback.pets.models import Pet
-from trotback.public_profiles.codes import find_active_code
 from trotback.public_profiles.service import build_photo_path
 
 REDACTED_TEXT = {"body": "", "sender_name": None, "contact_shared": None, "seen_location": None}
@@ -49,7 +48,7 @@ def list_thread_summaries(
         .join(Thread.pet)
         .join(last_message, true())
         .where(thread_filter)
-        .options(selectinload(Thread.pet))
+        .options(selectinload(Thread.pet).options(joinedload(Pet.tag), joinedload(Pet.lost_report)))
     )
     return [ThreadSummary(*row) for row in rows]
 
@@ -74,7 +73,7 @@ def build_owner_item(summary: ThreadSummary) -> InboxThreadResponse:
 
 def build_finder_item(summary: ThreadSummary) -> InboxFinderThreadResponse:
     thread = summary.thread
-    active_code = find_active_code(thread.public_code)
+    active_code = find_thread_code(thread)
     return InboxFinderThreadResponse(
         viewer_role="finder",
         id=thread.id,

@@ -37,7 +37,7 @@ def send_finder_message(thread: Thread, body: MessageCreateRequest) -> Message:
         return message
     check_thread_is_open(thread)
     consume_message_limits(thread)
-    texts = (body.body, body.sender_name, body.seen_location)
+    texts = (body.body, body.sender_name, body.contact_shared, body.seen_location)
     message = Message(
         **body.model_dump(by_alias=False),
         thread_id=thread.id,

@@ -9,12 +9,14 @@ from sqlalchemy import select
 
 from trotback.database import acquire_transaction_lock, db
 from trotback.dependencies import get_settings
+from trotback.errors import ApiError
 from trotback.messaging.errors import ThreadNotFoundError
 from trotback.messaging.limits import count_remaining_messages
 from trotback.messaging.models import Message, ParticipantRole, Thread
 from trotback.messaging.schemas import FinderThreadResponse, MessageResponse
 from trotback.pets.models import Pet, PetStatus
-from trotback.public_profiles.codes import ActiveCode, find_active_code
+from trotback.public_profiles.codes import ActiveCode
+from trotback.public_profiles.errors import InactiveCodeError
 from trotback.public_profiles.service import build_photo_path
 from trotback.tokens import hash_token
 
@@ -36,15 +38,21 @@ def find_finder_thread(pet: Pet, finder: Finder) -> Thread | None:
     return db.session.scalar(select(Thread).filter_by(pet_id=pet.id, **finder.thread_key))
 
 
-def lock_pet_threads(pet_id: UUID) -> None:
-    """Serialize writes to the pet's threads. Each writer takes this lock before any other."""
+def lock_pet_threads(pet_id: UUID, error_type: type[ApiError] = ThreadNotFoundError) -> None:
+    """Serialize writes to the pet's threads, and delay the pet's deletion until the commit.
+
+    Each writer takes this lock before any other. Raise `error_type` if the pet is deleted.
+    """
     acquire_transaction_lock(f"threads:{pet_id}")
+    query = select(Pet.id).where(Pet.id == pet_id).with_for_update(read=True, key_share=True)
+    if db.session.scalar(query) is None:
+        raise error_type(f"Pet with id={pet_id} was deleted during the request")
 
 
 def open_thread(active_code: ActiveCode, finder: Finder) -> Thread:
     """Return the finder's one thread about the pet, creating it if there is none."""
     pet = active_code.pet
-    lock_pet_threads(pet.id)
+    lock_pet_threads(pet.id, InactiveCodeError)
     thread = find_finder_thread(pet, finder) or Thread(pet=pet, **finder.thread_key)
     thread.public_code = active_code.code
     thread.source = active_code.source
@@ -81,6 +89,15 @@ def get_thread_by_token(thread_token: str) -> Thread:
     return thread
 
 
+def find_thread_code(thread: Thread) -> ActiveCode | None:
+    """Return the code that the finder wrote through, unless it has become inactive."""
+    pet = thread.pet
+    report_code = pet.lost_report.public_code if pet.lost_report else None
+    if thread.public_code not in (pet.tag.code, report_code):
+        return None
+    return ActiveCode(thread.public_code, thread.source, pet)
+
+
 def build_finder_message(message: Message) -> MessageResponse:
     """Omit the time at which the owner read `message`: it shows when they use their phone."""
     response = MessageResponse.model_validate(message)
@@ -90,7 +107,7 @@ def build_finder_message(message: Message) -> MessageResponse:
 
 
 def build_finder_thread(thread: Thread) -> FinderThreadResponse:
-    active_code = find_active_code(thread.public_code)
+    active_code = find_thread_code(thread)
     thread_token = build_thread_token(thread)
     return FinderThreadResponse(
         id=thread.id,

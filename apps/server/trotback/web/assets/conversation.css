@@ -29,6 +29,9 @@
   align-self: flex-end;
   justify-items: end;
 }
+.message.finder small {
+  text-align: end;
+}
 .message.finder p {
   background: var(--brand);
   border: 0;

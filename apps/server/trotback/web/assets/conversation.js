@@ -17,6 +17,8 @@ function appendNewMessages(page) {
     if (document.getElementById(message.id)) continue
     localizeTimes(message)
     messageList.append(message)
+    // Brings the form up to the reply.
+    document.querySelector('.advice')?.removeAttribute('open')
     message.scrollIntoView({ block: 'nearest' })
   }
 }

@@ -66,6 +66,7 @@ button:active {
   display: flex;
   gap: 12px;
   min-height: 44px;
+  padding-block: 4px;
 }
 .switch-row span {
   flex: 1;
