@@ -1,6 +1,7 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 
-import { ScreenHeader } from '@/components/ui'
+import { Notice, ScreenHeader } from '@/components/ui'
 import { useMarkThreadRead } from '@/hooks/api/use-thread'
 import { inboxText } from '@/i18n/inbox'
 import type { FinderThread } from '@/lib/messages'
@@ -15,7 +16,10 @@ import { WaitingAdvice } from './WaitingAdvice'
 
 export function FinderConversation({ thread }: { thread: FinderThread }): ReactNode {
   useMarkThreadRead(thread)
-  const isAwaitingReply = !thread.isClosed && thread.messages.every(({ from }) => from === 'finder')
+  const { sentTitle, sentMessage } = inboxText.waiting
+  const lastMessage = thread.messages.at(-1)
+  const isAwaitingReply =
+    !thread.isClosed && lastMessage?.from === 'finder' && !lastMessage.isQuarantined
 
   return (
     <ConversationLayout>
@@ -31,7 +35,12 @@ export function FinderConversation({ thread }: { thread: FinderThread }): ReactN
       />
       <MessageList
         thread={thread}
-        footer={isAwaitingReply ? <WaitingAdvice thread={thread} /> : undefined}
+        header={<WaitingAdvice thread={thread} />}
+        footer={
+          isAwaitingReply ? (
+            <Notice tone="success" icon={ShieldCheck} title={sentTitle} message={sentMessage} />
+          ) : undefined
+        }
       />
       <ReplyComposer
         thread={thread}

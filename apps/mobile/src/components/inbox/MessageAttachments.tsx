@@ -74,7 +74,7 @@ export function ContactCard({ message: { contactShared }, isOwn }: AttachmentPro
       icon={type === 'phone' ? Phone : Mail}
       title={contactShared}
       description={isOwn ? null : warning}
-      action={isOwn ? undefined : { label: action, url }}
+      action={isOwn || !url ? undefined : { label: action, url }}
     />
   )
 }

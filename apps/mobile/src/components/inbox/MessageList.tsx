@@ -13,10 +13,11 @@ import { MessageBubble } from './MessageBubble'
 interface MessageListProps {
   thread: Thread
   origin?: DistanceOrigin
+  header?: ReactElement
   footer?: ReactElement
 }
 
-export function MessageList({ thread, origin, footer }: MessageListProps): ReactNode {
+export function MessageList({ thread, origin, header, footer }: MessageListProps): ReactNode {
   const listRef = useRef<FlashListRef<Message>>(null)
   // Kept here, because a recycled row would pass its state on to another message.
   const [revealedIds, setRevealedIds] = useState<string[]>([])
@@ -66,6 +67,9 @@ export function MessageList({ thread, origin, footer }: MessageListProps): React
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ autoscrollToBottomThreshold: 0.5 }}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.section}
+        ListFooterComponentStyle={styles.section}
         ListFooterComponent={footer}
       />
     </View>
@@ -74,5 +78,6 @@ export function MessageList({ thread, origin, footer }: MessageListProps): React
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  section: { paddingTop: spacing.md },
   day: { paddingTop: spacing.lg },
 })

@@ -8,8 +8,13 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  renderSignedOutApp,
+  triggerEvent,
 } from '@/__tests__/render-app'
 import type { FinderThread } from '@/lib/messages'
+import type { ScreenProps } from '@/navigation/types'
+
+import { WelcomeScreen } from '../WelcomeScreen'
 
 let services: FakeServices
 beforeEach(() => {
@@ -38,8 +43,11 @@ test('"Share link" shares the private link', async () => {
   expect(services.sharing.sharedTexts).toEqual([thread.url])
 })
 
-test('a reply appears without a socket event', async () => {
-  const thread = await openFinderThread()
+test('a signed-out finder gets a reply by polling', async () => {
+  const thread = insertFinderThread(services.http.tables)
+  await renderSignedOutApp(services)
+  const { navigation } = screen.UNSAFE_getByType(WelcomeScreen).props as ScreenProps<'Welcome'>
+  await triggerEvent(() => navigation.navigate('FinderThread', { threadToken: thread.threadToken }))
   thread.messages.push(buildMessage({ from: 'owner', body: 'On my way' }))
 
   await advanceTime(5000)

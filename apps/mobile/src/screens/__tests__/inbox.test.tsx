@@ -73,6 +73,19 @@ test('an owner’s reply to the user is listed under "Pets you helped with"', as
   expect(screen.getByRole('button', { name: /Rufus, 1 unread, On my way/ })).toBeOnTheScreen()
 })
 
+test('a queued pet deletion removes its threads from the badge', async () => {
+  insertThread(services.http.tables, petId)
+  await renderApp(services)
+  services.http.isReachable = false
+
+  await pressButton(/Biscuit/)
+  await pressButton(/^Edit/)
+  await pressButton('Delete pet')
+  await pressButton('Delete')
+
+  expect(screen.getByRole('tab', { name: 'Inbox' })).toHaveAccessibleName('Inbox')
+})
+
 test('only the visible rows of 1,000 threads are mounted', async () => {
   for (let index = 0; index < 1000; index++) insertThread(services.http.tables, petId)
   await renderApp(services)
