@@ -1,6 +1,8 @@
 import { SERVER_URL } from './support/environment'
 import { expect, fillField, openApp, pressButton, test } from './support/fixtures'
+import { createLostReport } from './support/lost-reports'
 import { listMailboxEntries } from './support/mailbox'
+import { openInbox, sendWebMessage } from './support/messages'
 import { createPet, createPetWithCover } from './support/pets'
 
 test('acceptance 5: a finder’s message and location reach the owner', async ({
@@ -90,4 +92,32 @@ test('the public page loads nothing from another origin', async ({ page, owner }
   await page.goto((await createPetWithCover(owner)).tag.url)
 
   expect([...origins]).toEqual([SERVER_URL])
+})
+
+test('the send button stays on the first screen while the pet is lost', async ({ page, owner }) => {
+  const pet = await createPetWithCover(owner, {
+    medicalAlertPublic: 'Diabetic',
+    publicFields: ['medicalAlert', 'lostDescription'],
+  })
+  await createLostReport(owner, pet.id, { description: 'Slipped out of the back door.' })
+
+  await page.goto(pet.tag.url)
+
+  await expect(page.getByRole('button', { name: 'Send to owner' })).toBeInViewport({ ratio: 1 })
+})
+
+test('a sighting’s time and location reach the owner', async ({ page, owner, openDevice }) => {
+  const report = await createLostReport(owner, (await createPet(owner)).id)
+  const finderPage = await openDevice()
+  await finderPage.goto(`${SERVER_URL}/t/${report.publicCode}`)
+
+  await finderPage.getByText('Seen earlier or elsewhere?').click()
+  await finderPage.getByLabel('When').selectOption('About an hour ago')
+  await fillField(finderPage, 'Where', 'Ash Road')
+  await sendWebMessage(finderPage, 'Under a van')
+
+  await openInbox(page, owner)
+  await page.getByRole('button', { name: 'Sighting · from the listing' }).click()
+  await expect(page.getByText(/Seen (today|yesterday) around/)).toBeVisible()
+  await expect(page.getByText('Ash Road')).toBeVisible()
 })
