@@ -30,6 +30,7 @@ export async function printArtwork(page: Page) {
   const html = await page.locator('#print-frame').getAttribute('srcdoc')
   const printedPage = await page.context().newPage()
   await printedPage.setViewportSize(LETTER_VIEWPORT)
+  await printedPage.emulateMedia({ colorScheme: 'light' })
   // The image is a blob of the preview's origin.
   await printedPage.goto('/metadata.json')
   await printedPage.setContent(html!)

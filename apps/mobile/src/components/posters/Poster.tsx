@@ -13,23 +13,25 @@ import { TearOffTabs } from './TearOffTabs'
 
 export function Poster({ content }: { content: PosterContent }): ReactNode {
   return (
-    <View style={styles.page}>
-      <Headline text={content.headline} sizeMm={29} />
-      <PhotoWithCode content={content} qrSizeMm={44} />
-      <PetSummary content={content} nameSizeMm={16} />
-      {content.description && (
-        <ArtworkText sizeMm={5.5} lineCount={4}>
-          {content.description}
-        </ArtworkText>
-      )}
-      {content.medicalAlert && (
-        <ArtworkText sizeMm={4.5} lineCount={2} weight="bold">
-          {`${petText.medicalAlert} ${content.medicalAlert}`}
-        </ArtworkText>
-      )}
+    <>
+      <View style={styles.body}>
+        <Headline text={content.headline} sizeMm={26} />
+        <PhotoWithCode content={content} qrSizeMm={44} />
+        <PetSummary content={content} nameSizeMm={15} />
+        {content.description && (
+          <ArtworkText sizeMm={5.5} lineCount={4}>
+            {content.description}
+          </ArtworkText>
+        )}
+        {content.medicalAlert && (
+          <ArtworkText sizeMm={4.5} lineCount={2} weight="bold">
+            {`${petText.medicalAlert} ${content.medicalAlert}`}
+          </ArtworkText>
+        )}
+      </View>
       <TearOffTabs content={content} />
-    </View>
+    </>
   )
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, gap: 3 * MM } })
+const styles = StyleSheet.create({ body: { flex: 1, padding: 3 * MM, gap: 3 * MM } })
