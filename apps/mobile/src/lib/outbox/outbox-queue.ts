@@ -15,6 +15,10 @@ function getStorageKey({ sequence }: OutboxEntry): string {
   return `${KEY_PREFIX}${sequence}`
 }
 
+function compareEntries(first: OutboxEntry, second: OutboxEntry): number {
+  return first.sequence - second.sequence
+}
+
 /** The durable list of entries. Each change is stored before the state shows it. */
 export class OutboxQueue {
   readonly store = createStore<OutboxState>(() => ({ entries: [] }))
@@ -32,8 +36,9 @@ export class OutboxQueue {
 
   async restoreEntries(): Promise<void> {
     const entries = await this.storage.listValues<OutboxEntry>(KEY_PREFIX)
-    entries.sort((first, second) => first.sequence - second.sequence)
-    this.lastSequence = entries.at(-1)?.sequence ?? 0
+    entries.sort(compareEntries)
+    const allEntries = entries.flatMap(entry => [entry, ...(entry.dependentEntries ?? [])])
+    this.lastSequence = Math.max(0, ...allEntries.map(({ sequence }) => sequence))
     this.store.setState({ entries })
   }
 
@@ -50,9 +55,13 @@ export class OutboxQueue {
     this.store.setState({ entries: this.entries.filter(entry => !sequences.has(entry.sequence)) })
   }
 
-  async updateEntry(entry: Omit<OutboxEntry, 'failure'>): Promise<void> {
-    await this.storeEntries([entry])
-    this.replaceEntry(entry)
+  /** Replaces or inserts by sequence, in one write. */
+  async upsertEntries(newEntries: OutboxEntry[]): Promise<void> {
+    await this.storeEntries(newEntries)
+    const entriesBySequence = new Map(
+      [...this.entries, ...newEntries].map(entry => [entry.sequence, entry])
+    )
+    this.store.setState({ entries: [...entriesBySequence.values()].sort(compareEntries) })
   }
 
   setFailure(entry: OutboxEntry, failure: OutboxEntry['failure']): void {

@@ -64,8 +64,8 @@ export class Outbox {
 
   /** Sends a failed or rejected entry again. */
   async retryEntry({ sequence, operation }: OutboxEntry): Promise<void> {
-    if (this.queue.findEntry(sequence)?.rejection)
-      await this.queue.updateEntry({ sequence, operation })
+    const { rejection, dependentEntries = [] } = this.queue.findEntry(sequence) ?? {}
+    if (rejection) await this.queue.upsertEntries([{ sequence, operation }, ...dependentEntries])
     await this.retryNow()
   }
 
@@ -130,8 +130,9 @@ export class Outbox {
     if (this.isStopped || !this.queue.findEntry(sequence)) return
     const pets = this.context.cache.getQueryData<Pet[]>(queryKeys.pets)
     const petName = pets?.find(({ id }) => id === operation.petId)?.name
-    await this.queue.updateEntry({ sequence, operation, rejection, petName })
-    await this.removeEntries(this.listDependentEntries(entry))
+    const dependentEntries = this.listDependentEntries(entry)
+    await this.queue.upsertEntries([{ sequence, operation, rejection, petName, dependentEntries }])
+    await this.removeEntries(dependentEntries)
     // The usual cause is a row that another device deleted, which the cache still holds.
     this.refetchPet(operation.petId)
   }

@@ -12,6 +12,8 @@ export interface OutboxEntry {
   rejection?: string
   /** Stored with a rejection, whose cause may be that the pet no longer exists. */
   petName?: string
+  /** Left the queue with the rejection, and return to it if the entry is retried. */
+  dependentEntries?: OutboxEntry[]
   /** Not stored, so a restart retries at once. */
   failure?: { cause: 'network' | 'server'; attemptCount: number; retryAt: number }
 }

@@ -47,6 +47,16 @@ test('a rejected upload drops the edit that names it', async () => {
   expect(listQueuedTypes()).toEqual(['uploadPhoto'])
 })
 
+test('a rejected upload that is retried brings back the edit that names it', async () => {
+  const restoreRoute = services.http.scriptError('POST /pets/{pet_id}/photos', 422)
+  await sendOperations(UPLOAD, buildPetUpdate(pet, { coverPhotoId: 'photo-1' }))
+  restoreRoute()
+
+  await session.outbox.retryEntry(session.outbox.store.getState().entries[0]!)
+
+  expect(pet.coverPhotoId).toBe('photo-1')
+})
+
 test('deleting a pending photo drops its upload and cover change', async () => {
   services.http.isReachable = false
   await sendOperations(UPLOAD, buildPetUpdate(pet, { coverPhotoId: 'photo-1' }))
