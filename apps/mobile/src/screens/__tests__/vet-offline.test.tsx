@@ -98,6 +98,18 @@ describe('a new record with an attachment', () => {
       { title: 'Rabies', attachmentPhotoId: null },
     ])
   })
+
+  test('gets its photo when a rejected upload is retried', async () => {
+    const restoreRoute = services.http.scriptError('POST /pets/{pet_id}/photos', 422)
+    await pressButton('Save')
+
+    restoreRoute()
+    await pressButton(/1 change couldn’t be saved/)
+    await pressButton('Retry')
+
+    const [attachmentPhotoId] = tables.photos.keys()
+    expect([...tables.vetRecords.values()]).toMatchObject([{ attachmentPhotoId }])
+  })
 })
 
 test('a photo for a record that another device deleted is deleted too', async () => {
