@@ -37,7 +37,7 @@ test('acceptance 6: a 10 km report is listed 5 km away and not 30 km away', asyn
   await openLostNearby(farPage, await createUser(), moveNorth(EXETER, 30))
   await pressButton(farPage, 'Look within 25 km')
   await pressButton(farPage, 'Look within 50 km')
-  await expect(getVisibleText(farPage, 'No pets are reported missing within 50 km.')).toBeVisible()
+  await expect(getVisibleText(farPage, 'No pets reported lost within 50 km.')).toBeVisible()
 })
 
 test('acceptance 7: a found pet leaves Lost Nearby and loses its badge', async ({

@@ -27,6 +27,6 @@ export const lostNearbyText = {
   lostAgo: (duration: string) => `Lost ${duration} ago`,
   emptyTitle: 'Good news',
   emptyMessage: (radius: string, pluralSpecies = 'pets') =>
-    `No ${pluralSpecies.toLowerCase()} are reported missing within ${radius}.`,
+    `No ${pluralSpecies.toLowerCase()} reported lost within ${radius}.`,
   widenRadius: (radius: string) => `Look within ${radius}`,
 } as const

@@ -9,7 +9,6 @@ export const placesText = {
   locationUnavailable:
     'We couldn’t find your location. Check that it’s switched on, or type a town or postcode.',
   searchLabel: 'Address, town or postcode',
-  searchPlaceholder: 'Or address, town or postcode',
   searching: 'Searching…',
   noMatches: 'We couldn’t find that place. Try the nearest town or a postcode.',
   suggestionCount: (count: number) => (count === 1 ? '1 place found' : `${count} places found`),

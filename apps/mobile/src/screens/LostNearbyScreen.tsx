@@ -2,7 +2,6 @@ import LocateOff from 'lucide-react-native/icons/locate-off'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { NearbyEmptyState } from '@/components/lost-nearby/NearbyEmptyState'
 import { NearbyList } from '@/components/lost-nearby/NearbyList'
 import { SearchAreaButton } from '@/components/lost-nearby/SearchAreaButton'
 import { SearchAreaSetup } from '@/components/lost-nearby/SearchAreaSetup'
@@ -48,13 +47,8 @@ export function LostNearbyScreen(): ReactNode {
       <NearbyList
         filter={filter}
         onRefresh={refreshPosition}
-        emptyState={
-          <NearbyEmptyState
-            filter={filter}
-            onChangeRadius={radiusKm => updateArea({ radiusKm })}
-            onChangeArea={() => setIsSheetOpen(true)}
-          />
-        }
+        onChangeRadius={radiusKm => updateArea({ radiusKm })}
+        onChangeArea={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <BottomSheet title={lostNearbyText.areaTitle} onClose={() => setIsSheetOpen(false)}>

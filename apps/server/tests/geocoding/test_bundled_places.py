@@ -1,4 +1,4 @@
-"""Searches the bundled data. One test holds all cases, since rows are erased after each test."""
+"""Searches the bundled data. The addresses share one test, since each test has to import."""
 
 from trotback.database import db
 from trotback.geocoding.importer import import_places
@@ -56,3 +56,12 @@ def test_typed_addresses_resolve(client):
     }
     assert label_prefixes == EXPECTED_LABEL_PREFIXES
     assert [place["name"] for place in search_places("Springfield")].count("Springfield") > 2
+
+
+def test_partial_postcode_is_completed_in_device_country(client):
+    import_places(("DK",))
+    db.session.commit()
+
+    response = client.get("/places?q=800&country=DK")
+
+    assert response.json["items"][0]["name"] == "8000"

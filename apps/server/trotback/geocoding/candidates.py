@@ -3,7 +3,20 @@
 import sys
 from typing import Any, NamedTuple
 
-from sqlalchemy import ARRAY, Row, Text, any_, bindparam, func, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    SQLColumnExpression,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+    true,
+)
 
 from trotback.database import db
 from trotback.geocoding.address import Phrase, list_postcode_keys, matches_postcode
@@ -15,6 +28,14 @@ MIN_PREFIX_LENGTH = 3
 MIN_ALTERNATE_PREFIX_LENGTH = 5
 MAX_PREFIX_MATCH_COUNT = 20
 
+
+def build_prefix_filter(
+    key: SQLColumnExpression[str], prefix: ColumnElement[str]
+) -> ColumnElement[bool]:
+    """Select the keys that extend `prefix`, as a range that a prepared statement can index."""
+    return and_(key > prefix, key < prefix.concat(chr(sys.maxunicode)))
+
+
 EXACT_NAME_STATEMENT = (
     select(Town.__table__, TownName.key)
     .join(TownName, TownName.town_id == Town.id)
@@ -24,8 +45,7 @@ PREFIXES = func.unnest(bindparam("keys", type_=ARRAY(Text))).table_valued("key")
 PREFIX_MATCHES = (
     select(TownName.town_id)
     .where(
-        TownName.key > PREFIXES.c.key,
-        TownName.key < PREFIXES.c.key.concat(chr(sys.maxunicode)),
+        build_prefix_filter(TownName.key, PREFIXES.c.key),
         or_(~TownName.is_alternate, func.length(PREFIXES.c.key) >= MIN_ALTERNATE_PREFIX_LENGTH),
     )
     .order_by(TownName.country_code != bindparam("country_code"), TownName.population.desc())
@@ -39,6 +59,15 @@ NAME_PREFIX_STATEMENT = (
     .join(Town, Town.id == PREFIX_MATCHES.c.town_id)
 )
 POSTCODE_STATEMENT = select(Postcode.__table__).where(Postcode.key == any_(bindparam("keys")))
+POSTCODE_PREFIX_STATEMENT = (
+    select(Postcode.__table__)
+    .where(
+        build_prefix_filter(Postcode.key, bindparam("key", type_=Text)),
+        Postcode.country_code == bindparam("country_code"),
+    )
+    .order_by(Postcode.key)
+    .limit(MAX_PREFIX_MATCH_COUNT)
+)
 
 
 class Place(NamedTuple):
@@ -112,6 +141,16 @@ def list_postcode_candidates(phrases: list[Phrase]) -> list[Candidate]:
     ]
 
 
+def list_postcode_completions(phrases: list[Phrase], country_code: str | None) -> list[Candidate]:
+    """Complete a text that is only the start of a postcode in the device's country."""
+    phrase = next((phrase for phrase in phrases if 0 in phrase.word_indexes), None)
+    if phrase is None or phrase.key.isalpha():
+        return []
+    parameters = {"key": phrase.key, "country_code": country_code}
+    rows = db.session.execute(POSTCODE_PREFIX_STATEMENT, parameters)
+    return [Candidate(convert_postcode(row), phrase, is_exact=False) for row in rows]
+
+
 def list_candidates(phrases: list[Phrase], country_code: str | None) -> list[Candidate]:
     prefixes = [
         phrase
@@ -122,4 +161,5 @@ def list_candidates(phrases: list[Phrase], country_code: str | None) -> list[Can
         *list_town_candidates(phrases, country_code, is_exact=True),
         *list_town_candidates(prefixes, country_code, is_exact=False),
         *list_postcode_candidates(phrases),
+        *list_postcode_completions(prefixes, country_code),
     ]

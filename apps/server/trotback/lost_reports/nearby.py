@@ -1,8 +1,6 @@
 """Lists the open reports that are within both the viewer's radius and their own."""
 
-from collections.abc import Sequence
-
-from sqlalchemy import RowMapping
+from typing import Any
 
 from trotback.database import db
 from trotback.geocoding.geometry import compute_bounding_box
@@ -18,6 +16,8 @@ from trotback.lost_reports.nearby_statement import PAGE_SIZE, build_nearby_state
 # In a dense area a small circle already fills the page, so the rest is never read or sorted.
 SEARCH_STEPS_KM = (2, 10)
 
+ColumnValues = dict[str, Any]
+
 
 def list_search_radii(query: NearbyQuery) -> list[float]:
     start_km = query.cursor.distance_km if query.cursor else 0.0
@@ -25,7 +25,7 @@ def list_search_radii(query: NearbyQuery) -> list[float]:
     return [*(radius for radius in radii if radius < query.radius), float(query.radius)]
 
 
-def fetch_rows(query: NearbyQuery, search_radius_km: float, viewer_id: str) -> Sequence[RowMapping]:
+def fetch_rows(query: NearbyQuery, search_radius_km: float, viewer_id: str) -> list[ColumnValues]:
     box = compute_bounding_box(query.lat, query.lng, search_radius_km)
     statement = build_nearby_statement(
         crosses_antimeridian=box.crosses_antimeridian,
@@ -41,10 +41,12 @@ def fetch_rows(query: NearbyQuery, search_radius_km: float, viewer_id: str) -> S
         **box._asdict(),
         **(query.cursor.model_dump() if query.cursor else {}),
     }
-    return db.session.connection().execute(statement, parameters).mappings().all()
+    result = db.session.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
-def build_report_response(row: RowMapping) -> NearbyReportResponse:
+def build_report_response(row: ColumnValues) -> NearbyReportResponse:
     code = row["public_code"]
     photo_path = f"/public/{code}/photo" if row["has_photo"] else None
     return NearbyReportResponse(**row, photo_path=photo_path)

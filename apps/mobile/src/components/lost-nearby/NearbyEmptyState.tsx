@@ -1,5 +1,6 @@
 import House from 'lucide-react-native/icons/house'
 import type { ReactNode } from 'react'
+import type { ScrollViewProps } from 'react-native'
 
 import { Button, EmptyState } from '@/components/ui'
 import type { NearbyFilter } from '@/hooks/api/use-nearby-reports'
@@ -7,14 +8,19 @@ import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { lostNearbyText } from '@/i18n/lost-nearby'
 import { formatDistance, RADIUS_STEPS_KM, type RadiusKm } from '@/lib/distance'
 
-interface NearbyEmptyStateProps {
-  filter: NearbyFilter
+export interface SearchAreaActions {
   onChangeRadius: (radiusKm: RadiusKm) => void
   onChangeArea: () => void
 }
 
+interface NearbyEmptyStateProps extends SearchAreaActions {
+  filter: NearbyFilter
+  refreshControl: ScrollViewProps['refreshControl']
+}
+
 export function NearbyEmptyState({
   filter: { radius, species },
+  refreshControl,
   onChangeRadius,
   onChangeArea,
 }: NearbyEmptyStateProps): ReactNode {
@@ -25,6 +31,7 @@ export function NearbyEmptyState({
     <EmptyState
       icon={House}
       tone="success"
+      refreshControl={refreshControl}
       title={lostNearbyText.emptyTitle}
       message={lostNearbyText.emptyMessage(formatDistance(radius, unit), pluralSpecies)}
     >

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 
-import { ErrorState, ListEntrance, Skeleton } from '@/components/ui'
-import { RetryNotice } from '@/components/ui/RetryNotice'
+import { ErrorState, ListEntrance, Skeleton, RetryNotice } from '@/components/ui'
 import { useNearbyReports, type NearbyFilter } from '@/hooks/api/use-nearby-reports'
 import { useCurrentTime } from '@/hooks/use-current-time'
 import { useDistanceUnit } from '@/hooks/use-distance-unit'
@@ -13,15 +12,15 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { commonText } from '@/i18n/common'
 import { layout, spacing } from '@/theme'
 
+import { NearbyEmptyState, type SearchAreaActions } from './NearbyEmptyState'
 import { NearbyReportCard } from './NearbyReportCard'
 
-interface NearbyListProps {
+interface NearbyListProps extends SearchAreaActions {
   filter: NearbyFilter
-  emptyState: ReactNode
   onRefresh: () => void
 }
 
-export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): ReactNode {
+export function NearbyList({ filter, onRefresh, ...areaActions }: NearbyListProps): ReactNode {
   const navigation = useNavigation()
   const distanceUnit = useDistanceUnit()
   const now = useCurrentTime()
@@ -35,11 +34,7 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
   if (error && !reports?.length) return <ErrorState error={error} onRetry={refetch} />
   if (!reports) return <Skeleton shape="thumbnail" count={4} />
   if (reports.length === 0)
-    return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
-        {emptyState}
-      </ScrollView>
-    )
+    return <NearbyEmptyState filter={filter} refreshControl={refreshControl} {...areaActions} />
   return (
     <>
       {error && (
@@ -79,6 +74,5 @@ export function NearbyList({ filter, emptyState, onRefresh }: NearbyListProps): 
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 })

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { SPECIES_ICONS } from '@/components/pets/species-icons'
-import { Chip } from '@/components/ui'
-import { ChipScroller } from '@/components/ui/ChipScroller'
+import { Chip, ChipScroller } from '@/components/ui'
 import { lostNearbyText } from '@/i18n/lost-nearby'
 import type { Pet } from '@/lib/api/types'
 import { SPECIES } from '@/lib/pets/species'

@@ -24,7 +24,7 @@ export function PlaceSearch({ text, onChangeText, onSelect }: PlaceSearchProps):
       <View style={styles.inputRow}>
         <TextInput
           aria-label={placesText.searchLabel}
-          placeholder={placesText.searchPlaceholder}
+          placeholder={placesText.searchLabel}
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="words"
@@ -44,6 +44,6 @@ export function PlaceSearch({ text, onChangeText, onSelect }: PlaceSearchProps):
 
 const styles = StyleSheet.create({
   inputRow: { justifyContent: 'center' },
-  inputContent: { paddingLeft: 44, paddingRight: 8 },
+  inputContent: { marginLeft: 28 },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
 })

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native'
 
 import { layout, spacing, type Tone } from '@/theme'
 
@@ -12,13 +12,24 @@ interface EmptyStateProps {
   title: string
   message: string
   tone?: Tone
+  refreshControl?: ScrollViewProps['refreshControl']
   /** The next action. */
   children?: ReactNode
 }
 
-export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  refreshControl,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={[layout.center, styles.container]}>
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={[layout.center, styles.container]}
+    >
       <IconDisc icon={icon} tone={tone} size={96} />
       <View style={[layout.tightStack, styles.text]}>
         <Text role="heading" variant="title" align="center">

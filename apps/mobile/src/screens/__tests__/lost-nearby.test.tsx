@@ -106,7 +106,7 @@ describe('the list', () => {
     services.http.tables.nearbyReports = []
     await reopenTab()
 
-    expect(screen.getByText('No pets are reported missing within 10 km.')).toBeOnTheScreen()
+    expect(screen.getByText('No pets reported lost within 10 km.')).toBeOnTheScreen()
   })
 
   test('offers a wider radius when empty', async () => {

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
-import { Chip, FormTextField } from '@/components/ui'
-import { ChipScroller } from '@/components/ui/ChipScroller'
+import { Chip, FormTextField, ChipScroller } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { suggestBreeds } from '@/lib/pets/breeds'
 
