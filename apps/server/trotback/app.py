@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from trotback.auth.current_session import login_manager
 from trotback.blueprints import BLUEPRINTS
+from trotback.body_limits import register_body_limits
 from trotback.database import ENGINE_OPTIONS, db
 from trotback.dependencies import EXTENSION_NAME, Dependencies
 from trotback.error_handlers import register_error_handlers
@@ -18,8 +19,6 @@ from trotback.realtime.sockets import register_socket_server
 from trotback.settings import Settings
 from trotback.web.security_headers import add_security_headers
 from trotback.web.templating import configure_templates
-
-MAX_BODY_BYTES = 64 * 1024
 
 
 def create_app(
@@ -35,7 +34,6 @@ def create_app(
     )
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
-        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )
@@ -47,6 +45,7 @@ def create_app(
     configure_openapi(app)
     configure_templates(app)
     register_request_logging(app)
+    register_body_limits(app)
     register_error_handlers(app)
     register_socket_server(app)
     app.after_request(add_security_headers)

@@ -5,8 +5,10 @@ from typing import Any, cast
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, g, jsonify, make_response, render_template, request
+from psycopg.errors import ForeignKeyViolation
 from pydantic.alias_generators import to_snake
 from sqlalchemy import exc as sqlalchemy_errors
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from werkzeug.exceptions import HTTPException
 
 from trotback.errors import ApiError
@@ -18,6 +20,7 @@ logger = logging.getLogger(__name__)
 BAD_REQUEST = ErrorResponse(code="bad_request", message="We couldn’t read that request")
 HTTP_ERRORS = {
     404: ErrorResponse(code="not_found", message="We couldn’t find that page"),
+    410: ErrorResponse(code="deleted", message="This has just been deleted"),
     413: ErrorResponse(code="body_too_large", message="That is too large to send"),
     500: ErrorResponse(code="internal_error", message="Something went wrong on our side"),
     503: ErrorResponse(code="unavailable", message="Trotback is unavailable. Try again shortly"),
@@ -74,10 +77,25 @@ def handle_unexpected_error(error: Exception) -> Response:
     return build_error_response(500, HTTP_ERRORS[500])
 
 
+def handle_concurrent_deletion(error: Exception) -> Response:
+    """Another transaction deleted a row after this request read it."""
+    g.error_detail = type(error).__name__
+    return build_error_response(410, HTTP_ERRORS[410])
+
+
+def handle_integrity_error(error: sqlalchemy_errors.IntegrityError) -> Response:
+    if isinstance(error.orig, ForeignKeyViolation):
+        return handle_concurrent_deletion(error.orig)
+    return handle_unexpected_error(error)
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_outage)
     app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_outage)
+    app.register_error_handler(sqlalchemy_errors.IntegrityError, handle_integrity_error)
+    app.register_error_handler(ObjectDeletedError, handle_concurrent_deletion)
+    app.register_error_handler(StaleDataError, handle_concurrent_deletion)
     app.register_error_handler(Exception, handle_unexpected_error)

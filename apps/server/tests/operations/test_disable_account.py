@@ -1,6 +1,7 @@
 from tests.factories.lost_reports import create_lost_report
 from tests.factories.messages import contact_owner, send_finder_reply
 from tests.factories.pets import create_pet
+from tests.factories.photos import create_cover_photo
 
 
 def sign_in(client, sent_mails, user):
@@ -46,6 +47,16 @@ def test_disabling_closes_threads(run_command, client, owner):
     run_command("disable-account", owner.id)
 
     assert send_finder_reply(client, thread_token).json["code"] == "thread_closed"
+
+
+def test_disabling_hides_photo_in_threads(run_command, client, owner):
+    pet = create_pet(owner)
+    create_cover_photo(pet)
+    thread_token = contact_owner(client, pet.tag.code).json["threadToken"]
+
+    run_command("disable-account", owner.id)
+
+    assert client.get(f"/finder-threads/{thread_token}").json["photoPath"] is None
 
 
 def test_enabling_restores_sign_in(run_command, client, sent_mails, owner):

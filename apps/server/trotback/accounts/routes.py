@@ -24,7 +24,7 @@ def get_account() -> User:
 @blueprint.output(AccountResponse)
 def update_account(body: AccountUpdateRequest) -> User:
     """Change the given account settings."""
-    user = get_current_user()
+    user = get_current_user(for_update=True)
     service.update_account(user, body)
     db.session.commit()
     return user

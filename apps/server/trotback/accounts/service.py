@@ -1,13 +1,11 @@
 from trotback.accounts.errors import HomeAreaRequiredError, LostAlertsDisabledError
 from trotback.accounts.models import User
 from trotback.accounts.schemas import AccountUpdateRequest
-from trotback.database import db
 from trotback.geocoding.service import find_area_label
 
 
 def update_account(user: User, body: AccountUpdateRequest) -> None:
-    # FOR NO KEY UPDATE, so that a concurrent opt-out cannot leave a home area behind.
-    db.session.refresh(user, with_for_update={"key_share": True})
+    """The caller locks `user`, so that a concurrent opt-out cannot leave a home area behind."""
     for field_name, value in body.model_dump(exclude_unset=True, by_alias=False).items():
         setattr(user, field_name, value)
     reconcile_home_area(user, has_new_home=body.home_lat is not None)

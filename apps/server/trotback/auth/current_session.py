@@ -10,6 +10,7 @@ from trotback.accounts.models import User
 from trotback.auth.errors import UnauthenticatedError
 from trotback.auth.models import UserSession
 from trotback.auth.sessions import find_session
+from trotback.database import db
 
 View = TypeVar("View", bound=Callable[..., Any])
 
@@ -40,8 +41,14 @@ def get_current_session() -> UserSession:
     return cast(UserSession, flask_login.current_user)
 
 
-def get_current_user() -> User:
-    return get_current_session().user
+def get_current_user(*, for_update: bool = False) -> User:
+    """Return the user. `for_update` locks the row FOR NO KEY UPDATE."""
+    user_id = get_current_user_id()
+    lock_options = {"key_share": True} if for_update else None
+    user = db.session.get(User, user_id, with_for_update=lock_options)
+    if user is None:
+        raise UnauthenticatedError(f"User with id={user_id} was deleted during the request")
+    return user
 
 
 def get_current_user_id() -> str:

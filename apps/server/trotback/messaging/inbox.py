@@ -3,7 +3,7 @@
 from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, func, select, true
-from sqlalchemy.orm import aliased, joinedload, selectinload
+from sqlalchemy.orm import aliased, contains_eager
 
 from trotback.database import db
 from trotback.messaging.models import Message, ParticipantRole, Thread
@@ -12,7 +12,12 @@ from trotback.messaging.schemas import (
     InboxThreadResponse,
     MessageResponse,
 )
-from trotback.messaging.threads import build_finder_message, build_thread_token, find_thread_code
+from trotback.messaging.threads import (
+    THREAD_PET_OPTIONS,
+    build_finder_message,
+    build_thread_token,
+    find_thread_code,
+)
 from trotback.pets.models import Pet
 from trotback.public_profiles.service import build_photo_path
 
@@ -48,7 +53,7 @@ def list_thread_summaries(
         .join(Thread.pet)
         .join(last_message, true())
         .where(thread_filter)
-        .options(selectinload(Thread.pet).options(joinedload(Pet.tag), joinedload(Pet.lost_report)))
+        .options(contains_eager(Thread.pet).options(*THREAD_PET_OPTIONS))
     )
     return [ThreadSummary(*row) for row in rows]
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from itsdangerous import BadSignature, Signer
 from sqlalchemy import select
+from sqlalchemy.orm import contains_eager, joinedload, undefer
 
 from trotback.database import acquire_transaction_lock, db
 from trotback.dependencies import get_settings
@@ -19,6 +20,13 @@ from trotback.public_profiles.codes import ActiveCode
 from trotback.public_profiles.errors import InactiveCodeError
 from trotback.public_profiles.service import build_photo_path
 from trotback.tokens import hash_token
+
+# Loads what find_thread_code reads together with the thread.
+THREAD_PET_OPTIONS = (
+    joinedload(Pet.tag),
+    joinedload(Pet.lost_report),
+    undefer(Pet.is_owner_disabled),
+)
 
 
 @dataclass(frozen=True)
@@ -63,7 +71,10 @@ def open_thread(active_code: ActiveCode, finder: Finder) -> Thread:
 
 def get_owned_thread(thread_id: UUID, *, owner_id: str) -> Thread:
     thread = db.session.scalar(
-        select(Thread).join(Thread.pet).where(Thread.id == thread_id, Pet.owner_id == owner_id)
+        select(Thread)
+        .join(Thread.pet)
+        .where(Thread.id == thread_id, Pet.owner_id == owner_id)
+        .options(contains_eager(Thread.pet).undefer(Pet.is_owner_disabled))
     )
     if thread is None:
         raise ThreadNotFoundError(f"No thread with id={thread_id} and owner_id={owner_id}")
@@ -83,7 +94,8 @@ def get_thread_by_token(thread_token: str) -> Thread:
         thread_id = UUID(create_thread_signer().unsign(thread_token).decode())
     except BadSignature as error:
         raise ThreadNotFoundError("thread_token has an invalid signature") from error
-    thread = db.session.get(Thread, thread_id)
+    options = [joinedload(Thread.pet).options(*THREAD_PET_OPTIONS)]
+    thread = db.session.get(Thread, thread_id, options=options)
     if thread is None:
         raise ThreadNotFoundError(f"No thread with id={thread_id}")
     return thread
@@ -93,7 +105,7 @@ def find_thread_code(thread: Thread) -> ActiveCode | None:
     """Return the code that the finder wrote through, unless it has become inactive."""
     pet = thread.pet
     report_code = pet.lost_report.public_code if pet.lost_report else None
-    if thread.public_code not in (pet.tag.code, report_code):
+    if pet.is_owner_disabled or thread.public_code not in (pet.tag.code, report_code):
         return None
     return ActiveCode(thread.public_code, thread.source, pet)
 

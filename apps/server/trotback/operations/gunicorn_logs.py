@@ -2,6 +2,9 @@
 
 import logging
 
+from gunicorn.config import Config
+from gunicorn.glogging import Logger
+
 from trotback.log_format import RedactingJsonFormatter
 
 # gunicorn continues these messages with the client's address, the path or a header.
@@ -15,8 +18,9 @@ def remove_request_data(record: logging.LogRecord) -> bool:
     return True
 
 
-def configure_gunicorn_logging() -> None:
-    logger = logging.getLogger("gunicorn.error")
-    logger.addFilter(remove_request_data)
-    for handler in logger.handlers:
-        handler.setFormatter(RedactingJsonFormatter())
+class RedactingLogger(Logger):  # type: ignore[misc]
+    def setup(self, config: Config) -> None:
+        super().setup(config)
+        self.error_log.addFilter(remove_request_data)
+        for handler in self.error_log.handlers:
+            handler.setFormatter(RedactingJsonFormatter())

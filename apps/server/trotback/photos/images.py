@@ -47,8 +47,11 @@ def flatten_image(image: Image.Image) -> Image.Image:
         # convert() clips 16-bit values instead of scaling them.
         return image.point(lambda value: value / 256).convert("L")
     if image.has_transparency_data:
-        background = Image.new("RGBA", image.size, "white")
-        return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+        # A copy of a 50-megapixel image takes 200 MB.
+        foreground = image if image.mode == "RGBA" else image.convert("RGBA")
+        background = Image.new("RGB", image.size, "white")
+        background.paste(foreground, mask=foreground)
+        return background
     return image if image.mode in ("RGB", "L", "CMYK") else image.convert("RGB")
 
 

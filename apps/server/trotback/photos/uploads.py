@@ -1,5 +1,6 @@
 """Stores an uploaded photo."""
 
+from threading import BoundedSemaphore
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -17,6 +18,10 @@ from trotback.sync.service import find_replayed_row
 from trotback.thread_pool import run_in_thread_pool
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
+# Bounds the memory of a process: decoding the largest accepted image takes about 400 MB.
+MAX_CONCURRENT_DECODES = 2
+
+decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 
 
 def allocate_sort_index(pet_id: UUID) -> int:
@@ -41,10 +46,11 @@ def store_photo(pet_id: UUID, body: PhotoUploadRequest, *, owner_id: str) -> Pho
     # Authorize before the expensive decoding, and lock the pet only after it.
     get_owned_pet(pet_id, owner_id=owner_id)
     storage_key = reserve_storage_key()
-    content = body.file.read()
-    if len(content) > MAX_FILE_BYTES:
-        raise ImageFileSizeError(f"byte_count={len(content)} exceeds {MAX_FILE_BYTES}")
-    image = run_in_thread_pool(lambda: sanitize_image(content))
+    with decode_semaphore:
+        content = body.file.read()
+        if len(content) > MAX_FILE_BYTES:
+            raise ImageFileSizeError(f"byte_count={len(content)} exceeds {MAX_FILE_BYTES}")
+        image = run_in_thread_pool(lambda: sanitize_image(content))
 
     get_owned_pet(pet_id, owner_id=owner_id, for_update=True)
     photo = find_replayed_row(Photo, body.id, belongs_to_caller=lambda row: row.pet_id == pet_id)
