@@ -1,13 +1,13 @@
 import pytest
 from flask.testing import FlaskClient
-from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.fakes import FakeMailSender, FakePushSender, InMemoryMediaStore
 from tests.factories.accounts import create_session_token, create_user
 from tests.factories.settings import build_settings
+from tests.support.database_snapshot import delete_all_rows
+from tests.support.scenario import Scenario
 from trotback.app import create_app
-from trotback.database import Base, db
 
 
 class IsolatedClient(FlaskClient):
@@ -56,9 +56,7 @@ def app_context(app, sent_mails, sent_pushes, media_store):
     """Run the test in an app context, then erase its rows, files and notifications."""
     with app.app_context():
         yield
-        db.session.rollback()
-        db.session.execute(text(";".join(f"DELETE FROM {name}" for name in Base.metadata.tables)))
-        db.session.commit()
+        delete_all_rows()
     sent_mails.clear()
     sent_pushes.clear()
     media_store.files.clear()
@@ -89,3 +87,8 @@ def owner():
 @pytest.fixture
 def owner_client(create_client, owner):
     return create_client(owner)
+
+
+@pytest.fixture
+def scenario(app, sent_mails):
+    return Scenario(app, sent_mails)

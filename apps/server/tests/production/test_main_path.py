@@ -3,7 +3,7 @@ import pytest
 import socketio
 
 from tests.factories.messages import contact_owner
-from tests.factories.pets import build_pet_body
+from tests.factories.pets import build_pet_body, create_pet
 from tests.support.concurrency import wait_until
 from tests.support.deployment import Deployment
 from tests.support.expo_server import FakeExpoServer
@@ -83,6 +83,19 @@ def test_finder_message_reaches_owner_socket(client, owner_headers, tag_code, so
 
     thread_id = client.get("/inbox", headers=owner_headers).json()["items"][0]["id"]
     assert wait_until(lambda: events) == [{"threadId": thread_id}]
+
+
+def test_socket_gets_no_event_of_another_owner(client, owner_headers, tag_code, socket):
+    events = []
+    socket.on("thread_changed", events.append)
+
+    contact_owner(client, create_pet().tag.code)
+    # Events arrive in order, so this one marks the end of the wait.
+    contact_owner(client, tag_code)
+
+    own_event = {"threadId": client.get("/inbox", headers=owner_headers).json()["items"][0]["id"]}
+    wait_until(lambda: own_event in events)
+    assert events == [own_event]
 
 
 def test_logout_closes_socket(client, owner_headers, socket):
