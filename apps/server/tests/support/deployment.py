@@ -2,6 +2,8 @@ import os
 import subprocess
 import sys
 
+import psutil
+
 from dev.settings import SERVER_DIRECTORY
 from tests.factories.settings import DEFAULT_SETTINGS
 from tests.support.concurrency import wait_until
@@ -15,6 +17,7 @@ class Deployment:
         self.port = find_free_port()
         self.base_url = f"http://127.0.0.1:{self.port}"
         self.processes = []
+        self.server = None
         settings = {
             **DEFAULT_SETTINGS,
             "smtp_port": smtp_server.port,
@@ -33,17 +36,23 @@ class Deployment:
         for process in self.processes:
             process.wait()
 
-    def start_module(self, *arguments):
+    def start_module(self, *arguments, **variables):
         command = [sys.executable, "-m", *arguments]
-        self.processes.append(subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=self.environment))
+        environment = self.environment | variables
+        self.processes.append(subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment))
         return self.processes[-1]
 
-    def start_server(self):
-        process = self.start_module(
-            "gunicorn", f"--bind=127.0.0.1:{self.port}", "trotback.wsgi:app"
+    def start_server(self, *options):
+        self.server = self.start_module(
+            "gunicorn", f"--bind=127.0.0.1:{self.port}", *options, "trotback.wsgi:app"
         )
         wait_until(lambda: is_port_open(self.port))
-        return process
+        return self.server
 
-    def start_worker(self):
-        return self.start_module("trotback.worker")
+    def start_worker(self, **variables):
+        return self.start_module("trotback.worker", **variables)
+
+    def get_web_process(self):
+        """Return the process that serves requests under `--workers=1`."""
+        (process,) = wait_until(psutil.Process(self.server.pid).children)
+        return process

@@ -22,7 +22,7 @@ class FakeExpoServer:
     leave one unchanged.
     """
 
-    def __init__(self):
+    def __init__(self, port=0):
         self.messages = []
         self.authorization = None
         self.scripted_responses = []
@@ -33,7 +33,7 @@ class FakeExpoServer:
         app.before_request(self.pop_scripted_response)
         app.post("/push/send")(self.send_pushes)
         app.post("/push/getReceipts")(self.get_receipts)
-        self.server = make_server("127.0.0.1", 0, app, threaded=True)
+        self.server = make_server("127.0.0.1", port, app, threaded=True)
         self.base_url = f"http://127.0.0.1:{self.server.port}/push"
 
     def __enter__(self):
@@ -42,6 +42,7 @@ class FakeExpoServer:
 
     def __exit__(self, *_):
         self.server.shutdown()
+        self.server.server_close()
 
     def pop_scripted_response(self):
         return self.scripted_responses.pop(0) if self.scripted_responses else None

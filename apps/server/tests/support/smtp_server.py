@@ -8,8 +8,8 @@ from tests.support.ports import find_free_port
 class FakeSmtpServer:
     """A local SMTP server. Set `recipient_reply` or `data_reply` to refuse an email."""
 
-    def __init__(self, **options):
-        self.port = find_free_port()
+    def __init__(self, port=None, **options):
+        self.port = port or find_free_port()
         self.messages = []
         self.recipient_reply = "250 OK"
         self.data_reply = "250 OK"
