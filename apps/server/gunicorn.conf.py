@@ -8,6 +8,8 @@ workers = 2
 # Each open app holds one WebSocket.
 worker_connections = 5000
 graceful_timeout = 10
+# Longer than clients keep an idle connection, so that none is closed just as it is reused.
+keepalive = 75
 # The socket needs a writable home directory, and two servers would share its path.
 control_socket_disable = True
 logger_class = "trotback.operations.gunicorn_logs.RedactingLogger"

@@ -42,10 +42,11 @@ def build_account_export(user: User) -> AccountExportResponse:
     threads = (
         select(Thread)
         .options(selectinload(Thread.messages), selectinload(Thread.abuse_reports))
+        .options(joinedload(Thread.pet).undefer(Pet.is_owner_disabled))
         .order_by(Thread.created_at)
     )
     received_threads = threads.where(Thread.pet_id.in_(pet_ids))
-    sent_threads = threads.where(Thread.finder_user_id == user.id).options(joinedload(Thread.pet))
+    sent_threads = threads.where(Thread.finder_user_id == user.id)
 
     return AccountExportResponse.model_validate(
         {

@@ -7,15 +7,17 @@ from sqlalchemy import func, select
 
 from trotback.accounts.models import User
 from trotback.clock import get_current_time
-from trotback.database import acquire_transaction_lock, db
+from trotback.database import db
 from trotback.lost_reports.errors import ScanRateLimitError
 from trotback.lost_reports.models import LostReport, TagScan
 from trotback.messaging.models import ThreadSource
 from trotback.messaging.schemas import FINDER_TOKEN_PATTERN
+from trotback.messaging.threads import lock_pet_threads
 from trotback.notifications.models import NotificationCategory
 from trotback.notifications.outbox import Notification, enqueue_push
 from trotback.pets.models import Pet
 from trotback.public_profiles.codes import ActiveCode
+from trotback.public_profiles.errors import InactiveCodeError
 from trotback.rate_limits.client_address import get_client_address_key
 from trotback.rate_limits.service import RateLimit, consume_rate_limit
 from trotback.realtime.events import publish_pet_change
@@ -49,7 +51,7 @@ def record_tag_scan(active_code: ActiveCode, finder_token: str) -> None:
     pet, report = active_code.pet, active_code.pet.lost_report
     if report is None or active_code.source != ThreadSource.TAG:
         return
-    acquire_transaction_lock(f"tag_scans:{pet.id}")
+    lock_pet_threads(pet.id, InactiveCodeError)
     scan_key = {"report_id": report.id, "finder_token_hash": hash_token(finder_token)}
     if db.session.get(TagScan, scan_key):
         return

@@ -1,5 +1,7 @@
 """The Socket.IO server. A client's session selects its rooms."""
 
+import logging
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 
@@ -29,5 +31,8 @@ def register_socket_server(app: Flask) -> None:
         # The token authenticates a socket, not a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_PACKET_BYTES,
+        # Without these, each library adds a handler that bypasses RedactingJsonFormatter.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
     socketio.on_event("connect", accept_connection)

@@ -19,5 +19,6 @@ def regenerate_tag(pet_id: UUID, body: QrTagCreateRequest) -> QrTag:
     """Deactivate the pet's tag and return its new one. Idempotent by id."""
     pet = get_owned_pet(pet_id, owner_id=get_current_user_id(), for_update=True)
     service.regenerate_tag(pet, body.id)
+    tag = pet.tag
     db.session.commit()
-    return pet.tag
+    return tag
