@@ -15,8 +15,14 @@ from trotback.public_profiles import routes as public_profile_routes
 from trotback.public_profiles import viewer_routes
 from trotback.tags import routes as tag_routes
 from trotback.vet import routes as vet_routes
-from trotback.web import account_deletion_routes, conversation_routes, legal_routes, profile_routes
-from trotback.web import app_link_routes, conversation_routes, home_routes, profile_routes
+from trotback.web import (
+    account_deletion_routes,
+    app_link_routes,
+    conversation_routes,
+    home_routes,
+    legal_routes,
+    profile_routes,
+)
 from trotback.web import profile_report_routes as profile_report_page_routes
 
 BLUEPRINTS = [
