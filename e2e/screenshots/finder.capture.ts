@@ -50,7 +50,10 @@ test('contacting an owner', async ({ page, owner }) => {
     medicalAlertPublic: 'Needs a tablet every day.',
     publicFields: ['breed', 'colour', 'medicalAlert', 'lostDescription'],
   })
-  await createLostReport(owner, pet.id, { ...TRURO, description: 'Slipped his lead by the river.' })
+  const { publicCode } = await createLostReport(owner, pet.id, {
+    ...TRURO,
+    description: 'Slipped his lead by the river.',
+  })
   await page.goto(`/t/${pet.tag.code}`)
   await page.getByRole('heading', { name: 'I’m Biscuit' }).waitFor()
   await captureScreen(page, 'public-profile-lost')
@@ -75,6 +78,9 @@ test('contacting an owner', async ({ page, owner }) => {
   await captureScreen(page, 'found-pet-conversations')
   await pressButton(page, 'Remove the conversation about Biscuit')
   await captureScreen(page, 'found-pet-remove-dialog')
+  await page.goto(`/t/${publicCode}`)
+  await page.getByText('From the owner').waitFor()
+  await captureScreen(page, 'public-profile-listing')
 })
 
 test('profile states', async ({ page, owner }) => {

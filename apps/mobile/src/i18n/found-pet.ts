@@ -16,7 +16,7 @@ export const foundPetText = {
   codeEntry: {
     label: 'Or type the code',
     placeholder: '7K3MQ-9XW2B',
-    hint: 'It’s printed by the QR code. A pasted link works too.',
+    hint: 'It’s next to the QR code. A link works too.',
     malformed: 'Enter the 10 letters and numbers from a Trotback tag or poster',
     submit: 'Find this pet',
   },

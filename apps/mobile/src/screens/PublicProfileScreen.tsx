@@ -15,6 +15,11 @@ export function PublicProfileScreen({
 }: ScreenProps<'PublicProfile'>): ReactNode {
   const { data: profile, error, refetch } = usePublicProfile(route.params.code)
 
+  function openSentThread(threadToken: string): void {
+    // If the user left during the request, replace would remove another screen.
+    if (navigation.isFocused()) navigation.replace('FinderThread', { threadToken })
+  }
+
   function renderContent(): ReactNode {
     const { title, message, action } = publicProfileText.inactive
     if (hasErrorStatus(error, 404))
@@ -33,12 +38,7 @@ export function PublicProfileScreen({
           onOpenPet={() => navigation.replace('PetDetail', { petId })}
         />
       )
-    return (
-      <FinderProfile
-        profile={profile}
-        onSent={threadToken => navigation.replace('FinderThread', { threadToken })}
-      />
-    )
+    return <FinderProfile profile={profile} onSent={openSentThread} />
   }
 
   return (

@@ -89,8 +89,10 @@ export function FinderProfile({ profile, onSent }: FinderProfileProps): ReactNod
           />
         </ListGroup>
       )}
+      {/* A neighbour first needs to recognize the pet. Whoever scanned its tag already has it. */}
+      {profile.source === 'listing' && <ProfileDetails profile={profile} />}
       <ContactCard profile={profile} form={form} locationRequest={locationRequest} />
-      <ProfileDetails profile={profile} />
+      {profile.source === 'tag' && <ProfileDetails profile={profile} />}
       <ReportProfileButton code={profile.code} />
     </FormScrollView>
   )

@@ -95,6 +95,19 @@ describe('the message', () => {
   })
 })
 
+test('a response that arrives after the user left does not replace the current screen', async () => {
+  const sendRequest = services.http.sendRequest.bind(services.http)
+  services.http.sendRequest = request =>
+    new Promise(resolve => setTimeout(() => resolve(sendRequest(request)), 3000))
+  await sendPresetMessage()
+  await pressButton('Back')
+  await pressButton('Discard')
+
+  await advanceTime(3000)
+
+  expect(screen.getByText('Your conversations')).toBeOnTheScreen()
+})
+
 describe('a failed send', () => {
   test('keeps the form while offline', async () => {
     services.http.isReachable = false

@@ -43,7 +43,7 @@
 </section>
 
 <section class="card stack">
-  <h2>For owners: the Trotback app</h2>
+  <h2>The app for owners</h2>
   <ul class="icon-list">
     {{ render_item("qr-code", "Print a tag for every pet, and choose what finders see.") }}
     {{ render_item("message-circle", "Reply under your pet’s name. Your details stay private.") }}
