@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 
-import { FormTextField, Text } from '@/components/ui'
+import { FormTextField } from '@/components/ui'
 import { publicProfileText } from '@/i18n/public-profile'
 import type { ContactFormValues } from '@/lib/finder/contact-form'
 
