@@ -15,6 +15,10 @@ export class InMemoryStorage implements Storage, SecureStorage {
     return this.removeEntries([key])
   }
 
+  listKeys(keyPrefix: string): Promise<string[]> {
+    return Promise.resolve([...this.values.keys()].filter(key => key.startsWith(keyPrefix)))
+  }
+
   listEntries(keyPrefix: string): Promise<StorageEntry[]> {
     return Promise.resolve([...this.values].filter(([key]) => key.startsWith(keyPrefix)))
   }

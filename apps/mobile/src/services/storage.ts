@@ -2,6 +2,8 @@ export type StorageEntry = readonly [key: string, value: string]
 
 export interface Storage {
   getItem: (key: string) => Promise<string | null>
+  /** Returns the keys that start with `keyPrefix`, without reading their values. */
+  listKeys: (keyPrefix: string) => Promise<string[]>
   /** Returns the entries whose key starts with `keyPrefix`, in no particular order. */
   listEntries: (keyPrefix: string) => Promise<StorageEntry[]>
   setEntries: (entries: StorageEntry[]) => Promise<void>
