@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form'
 import { ApiError, getErrorMessage } from '@/lib/api/errors'
 import { useServices } from '@/providers/ServicesProvider'
 
-interface FormSubmit {
+export interface FormSubmission {
   submitForm: () => void
   isSubmitting: boolean
   submitCount: number
@@ -15,7 +15,7 @@ interface FormSubmit {
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onSubmit: (values: Values) => Promise<unknown>
-): FormSubmit {
+): FormSubmission {
   const { haptics } = useServices()
   const { isSubmitting, submitCount, errors } = form.formState
 

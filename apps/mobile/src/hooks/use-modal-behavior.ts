@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect } from 'react'
+import { useEffect, useLayoutEffect, useRef } from 'react'
 import { BackHandler, Keyboard } from 'react-native'
 import { create } from 'zustand'
 
@@ -10,18 +10,26 @@ export function useIsModalOpen(): boolean {
 }
 
 /** For a mounted sheet or dialog: closes the keyboard, and handles Android's back button. */
-export function useModalBehavior(onClose: () => void): void {
+export function useModalBehavior(onClose: () => void, { isVisible = true } = {}): void {
+  const onCloseRef = useRef(onClose)
+  useEffect(() => {
+    onCloseRef.current = onClose
+  })
+
   useLayoutEffect(() => {
+    if (!isVisible) return
     Keyboard.dismiss()
     useOpenModalCount.setState(count => count + 1)
     return () => useOpenModalCount.setState(count => count - 1)
-  }, [])
+  }, [isVisible])
 
+  // The newest subscriber handles the press, so a covered modal must not resubscribe on a render.
   useEffect(() => {
+    if (!isVisible) return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
+      onCloseRef.current()
       return true
     })
     return () => subscription.remove()
-  }, [onClose])
+  }, [isVisible])
 }

@@ -2,15 +2,14 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { Portal } from 'react-native-paper'
 import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useModalBehavior } from '@/hooks/use-modal-behavior'
 import { commonText } from '@/i18n/common'
 import { durations, layout, radii, spacing, useAppTheme } from '@/theme'
 
 import { IconButton } from './IconButton'
+import { ScreenModal } from './ScreenModal'
 import { Text } from './Text'
 
 interface BottomSheetProps {
@@ -24,10 +23,9 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactNode {
   const { colors } = useAppTheme()
   const insets = useSafeAreaInsets()
-  useModalBehavior(onClose)
 
   return (
-    <Portal>
+    <ScreenModal onClose={onClose}>
       <Pressable
         aria-hidden
         focusable={false}
@@ -65,7 +63,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ScreenModal>
   )
 }
 
