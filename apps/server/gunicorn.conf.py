@@ -1,5 +1,7 @@
 """gunicorn settings. Override them with command-line options or GUNICORN_CMD_ARGS."""
 
+import gc
+
 from gunicorn.workers.base import Worker
 
 bind = "127.0.0.1:8000"
@@ -20,3 +22,5 @@ def post_worker_init(worker: Worker) -> None:
     from trotback.realtime.relay import start_event_relay
 
     start_event_relay(worker.wsgi)
+    # The loaded modules live as long as the worker, so garbage collections need not scan them.
+    gc.freeze()

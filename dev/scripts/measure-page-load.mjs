@@ -9,7 +9,11 @@ const NETWORK_CONDITIONS = {
   downloadThroughput: BYTES_PER_SECOND,
   uploadThroughput: BYTES_PER_SECOND,
 }
-const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 3, isMobile: true }
+const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 3,
+  isMobile: true,
+}
 
 /** Runs in the page. */
 function readMeasurements(photo) {

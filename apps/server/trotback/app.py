@@ -4,10 +4,10 @@ from apiflask import APIFlask
 from flask_compress import Compress
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from trotback.auth.current_session import login_manager
+from trotback.auth.current_session import register_authentication
 from trotback.blueprints import BLUEPRINTS
 from trotback.body_limits import register_body_limits
-from trotback.database import ENGINE_OPTIONS, db
+from trotback.database import AUTOCOMMIT_BIND_KEY, AUTOCOMMIT_ENGINE_OPTIONS, ENGINE_OPTIONS, db
 from trotback.dependencies import EXTENSION_NAME, Dependencies
 from trotback.error_handlers import register_error_handlers
 from trotback.logs import register_request_logging
@@ -36,11 +36,21 @@ def create_app(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        SQLALCHEMY_BINDS={
+            AUTOCOMMIT_BIND_KEY: {"url": settings.sqlalchemy_url, **AUTOCOMMIT_ENGINE_OPTIONS}
+        },
+        # The default levels take up to three times as long, and save at most 15% of the bytes.
+        COMPRESS_LEVEL=1,
+        COMPRESS_BR_LEVEL=1,
+        COMPRESS_ZSTD_LEVEL=1,
+        # Pages and JSON have no ETag, so no request for them is conditional.
+        COMPRESS_MIMETYPES=["text/html", "application/json"],
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
     app.extensions[EXTENSION_NAME] = Dependencies(settings, mail_sender, push_sender, media_store)
 
     db.init_app(app)
-    login_manager.init_app(app, add_context_processor=False)
+    register_authentication(app)
     Compress(app)
     configure_openapi(app)
     configure_templates(app)

@@ -16,7 +16,16 @@ ENGINE_OPTIONS = {
     "connect_args": CONNECT_ARGUMENTS,
     "hide_parameters": True,
     "pool_pre_ping": True,
-    "pool_size": 10,
+    "pool_size": 8,
+    "max_overflow": 4,
+}
+# The engine of autocommit_queries.py.
+AUTOCOMMIT_BIND_KEY = "autocommit"
+AUTOCOMMIT_ENGINE_OPTIONS = ENGINE_OPTIONS | {
+    "isolation_level": "AUTOCOMMIT",
+    "skip_autocommit_rollback": True,
+    "pool_pre_ping": False,
+    "max_overflow": 0,
 }
 
 

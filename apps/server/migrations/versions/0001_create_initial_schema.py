@@ -166,6 +166,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pets_cover_photo_id"), "pets", ["cover_photo_id"], unique=False)
     op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_pets_species_id"),
+        "pets",
+        ["species", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'lost'"),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

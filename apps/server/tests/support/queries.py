@@ -1,14 +1,13 @@
 from unittest.mock import Mock
 
-from sqlalchemy import event
-
-from trotback.database import db
+from sqlalchemy import Engine, event
 
 
-def count_queries(client, path):
-    """Return the number of SQL statements that a GET of `path` runs."""
+def count_queries(client, path, method="GET"):
+    """Return the number of SQL statements that a successful request for `path` runs."""
     listener = Mock()
-    event.listen(db.engine, "after_cursor_execute", listener)
-    client.get(path)
-    event.remove(db.engine, "after_cursor_execute", listener)
+    event.listen(Engine, "after_cursor_execute", listener)
+    response = client.open(path, method=method)
+    event.remove(Engine, "after_cursor_execute", listener)
+    assert response.status_code == 200
     return listener.call_count

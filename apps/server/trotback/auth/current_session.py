@@ -4,12 +4,12 @@ from collections.abc import Callable
 from typing import Any, NoReturn, TypeVar, cast
 
 import flask_login
-from flask import Request
+from flask import Flask, Request
+from flask.sessions import SecureCookieSessionInterface
 
 from trotback.accounts.models import User
 from trotback.auth.errors import UnauthenticatedError
-from trotback.auth.models import UserSession
-from trotback.auth.sessions import find_session
+from trotback.auth.sessions import ActiveSession, find_session
 from trotback.database import db
 
 View = TypeVar("View", bound=Callable[..., Any])
@@ -20,7 +20,7 @@ def find_bearer_token(request: Request) -> str | None:
     return credentials.token if credentials is not None and credentials.type == "bearer" else None
 
 
-def load_request_session(request: Request) -> UserSession | None:
+def load_request_session(request: Request) -> ActiveSession | None:
     token = find_bearer_token(request)
     return find_session(token) if token else None
 
@@ -37,8 +37,20 @@ login_manager.unauthorized_handler(reject_unauthenticated_request)
 login_required: Callable[[View], View] = flask_login.login_required
 
 
-def get_current_session() -> UserSession:
-    return cast(UserSession, flask_login.current_user)
+class NullSessionInterface(SecureCookieSessionInterface):
+    """Skips Flask's unused cookie session, for which each request would build a serializer."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
+def register_authentication(app: Flask) -> None:
+    app.session_interface = NullSessionInterface()
+    login_manager.init_app(app, add_context_processor=False)
+
+
+def get_current_session() -> ActiveSession:
+    return cast(ActiveSession, flask_login.current_user)
 
 
 def get_current_user(*, for_update: bool = False) -> User:

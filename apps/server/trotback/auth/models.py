@@ -10,7 +10,7 @@ from trotback.database import Base
 
 
 class UserSession(Base):
-    """One signed-in device. It is the principal that Flask-Login holds in `current_user`."""
+    """One signed-in device."""
 
     __tablename__ = "user_sessions"
 
@@ -20,8 +20,6 @@ class UserSession(Base):
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     user: Mapped[User] = relationship()
-
-    is_authenticated = True
 
 
 class SignInCode(Base):

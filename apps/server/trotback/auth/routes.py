@@ -68,5 +68,5 @@ def sign_in_with_password(body: PasswordSignInRequest) -> SessionResponse:
 @blueprint.output({}, status_code=204)
 def sign_out() -> None:
     """End this session, remove its push token and close its sockets."""
-    end_session(get_current_session())
+    end_session(get_current_session().id)
     db.session.commit()

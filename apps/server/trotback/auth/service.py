@@ -7,10 +7,9 @@ from sqlalchemy import select
 from trotback.accounts.models import MAX_DISPLAY_NAME_LENGTH, User
 from trotback.auth.codes import consume_code
 from trotback.auth.errors import AuthRateLimitError, InvalidCredentialsError
-from trotback.auth.models import UserSession
 from trotback.auth.passwords import hash_password, reject_common_password, verify_password
 from trotback.auth.schemas import CodeVerificationRequest
-from trotback.auth.sessions import end_sessions
+from trotback.auth.sessions import ActiveSession, end_sessions
 from trotback.database import db
 from trotback.rate_limits.service import RateLimit, check_rate_limit, record_rate_limit_event
 
@@ -22,7 +21,7 @@ def find_user_by_email(email: str) -> User | None:
 
 
 def authenticate_with_code(
-    body: CodeVerificationRequest, current_session: UserSession | None
+    body: CodeVerificationRequest, current_session: ActiveSession | None
 ) -> User:
     """Return the user of a proved email, creating the account if there is none.
 

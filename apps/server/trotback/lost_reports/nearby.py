@@ -1,8 +1,6 @@
 """Lists the open reports that are within both the viewer's radius and their own."""
 
-from typing import Any
-
-from trotback.database import db
+from trotback.autocommit_queries import fetch_rows
 from trotback.geocoding.geometry import compute_bounding_box
 from trotback.lost_reports.nearby_schemas import (
     NearbyCursor,
@@ -12,11 +10,11 @@ from trotback.lost_reports.nearby_schemas import (
     encode_cursor,
 )
 from trotback.lost_reports.nearby_statement import PAGE_SIZE, build_nearby_statement
+from trotback.public_profiles.service import format_photo_path
+from trotback.rows import ColumnValues, convert_rows_to_dicts
 
 # In a dense area a small circle already fills the page, so the rest is never read or sorted.
 SEARCH_STEPS_KM = (2, 10)
-
-ColumnValues = dict[str, Any]
 
 
 def list_search_radii(query: NearbyQuery) -> list[float]:
@@ -25,37 +23,35 @@ def list_search_radii(query: NearbyQuery) -> list[float]:
     return [*(radius for radius in radii if radius < query.radius), float(query.radius)]
 
 
-def fetch_rows(query: NearbyQuery, search_radius_km: float, viewer_id: str) -> list[ColumnValues]:
+def fetch_page_rows(
+    query: NearbyQuery, search_radius_km: float, viewer_id: str
+) -> list[ColumnValues]:
     box = compute_bounding_box(query.lat, query.lng, search_radius_km)
     statement = build_nearby_statement(
         crosses_antimeridian=box.crosses_antimeridian,
-        has_species=query.species is not None,
+        species=query.species,
         has_cursor=query.cursor is not None,
     )
     parameters = {
         "lat": query.lat,
         "lng": query.lng,
         "search_radius_km": search_radius_km,
-        "species": query.species,
         "viewer_id": viewer_id,
         **box._asdict(),
         **(query.cursor.model_dump() if query.cursor else {}),
     }
-    result = db.session.connection().execute(statement, parameters)
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    return convert_rows_to_dicts(fetch_rows(statement, parameters))
 
 
 def build_report_response(row: ColumnValues) -> NearbyReportResponse:
-    code = row["public_code"]
-    photo_path = f"/public/{code}/photo" if row["has_photo"] else None
+    photo_path = format_photo_path(row["public_code"]) if row["has_photo"] else None
     return NearbyReportResponse(**row, photo_path=photo_path)
 
 
 def list_nearby_reports(query: NearbyQuery, *, viewer_id: str) -> NearbyReportListResponse:
     next_cursor = None
     for search_radius_km in list_search_radii(query):
-        rows = fetch_rows(query, search_radius_km, viewer_id)
+        rows = fetch_page_rows(query, search_radius_km, viewer_id)
         if len(rows) > PAGE_SIZE:
             next_cursor = encode_cursor(NearbyCursor(**rows[PAGE_SIZE - 1]))
             break

@@ -11,14 +11,16 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal,
     select,
     text,
+    true,
     tuple_,
 )
 
 from trotback.geocoding.geometry import BoundingBox, build_distance_km_expression
 from trotback.lost_reports.models import LostReport
-from trotback.pets.models import Pet, PublicField, Species
+from trotback.pets.models import Pet, PetStatus, PublicField, Species
 
 PAGE_SIZE = 30
 MM_PER_KM = 1e6
@@ -26,7 +28,7 @@ MM_PER_KM = 1e6
 
 @cache
 def build_nearby_statement(
-    *, crosses_antimeridian: bool, has_species: bool, has_cursor: bool
+    *, crosses_antimeridian: bool, species: Species | None, has_cursor: bool
 ) -> Executable:
     """Select a page, and one more row if a next page exists."""
     lat, lng, south, north, west, east = (
@@ -54,6 +56,7 @@ def build_nearby_statement(
         )
         # A prepared statement can use the partial index only if the status is a literal.
         .where(text("lost_reports.status = 'open'"), box.build_filter(*position))
+        .where(build_species_filter(species) if species else true())
         .order_by(distance_km, LostReport.last_seen_at.desc(), LostReport.id)
         .subquery()
     )
@@ -77,11 +80,18 @@ def build_nearby_statement(
         .order_by(reports.c.distance_km, reports.c.last_seen_at.desc(), reports.c.report_id)
         .limit(PAGE_SIZE + 1)
     )
-    if has_species:
-        statement = statement.where(Pet.species == bindparam("species"))
     if has_cursor:
         statement = statement.where(build_cursor_filter(reports))
     return statement
+
+
+def build_species_filter(species: Species) -> ColumnElement[bool]:
+    """Use literals, so that the planner starts from the pets if `species` is rare."""
+    lost_pet_ids = select(Pet.id).where(
+        Pet.status == literal(PetStatus.LOST.value, literal_execute=True),
+        Pet.species == literal(species.value, literal_execute=True),
+    )
+    return LostReport.pet_id.in_(lost_pet_ids)
 
 
 def build_cursor_filter(reports: Subquery) -> ColumnElement[bool]:

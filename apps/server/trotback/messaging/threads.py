@@ -42,8 +42,8 @@ class Finder:
         return {"finder_token_hash": hash_token(self.token)}
 
 
-def find_finder_thread(pet: Pet, finder: Finder) -> Thread | None:
-    return db.session.scalar(select(Thread).filter_by(pet_id=pet.id, **finder.thread_key))
+def find_finder_thread(pet_id: UUID, finder: Finder) -> Thread | None:
+    return db.session.scalar(select(Thread).filter_by(pet_id=pet_id, **finder.thread_key))
 
 
 def lock_pet_threads(pet_id: UUID, error_type: type[ApiError] = ThreadNotFoundError) -> None:
@@ -61,7 +61,7 @@ def open_thread(active_code: ActiveCode, finder: Finder) -> Thread:
     """Return the finder's one thread about the pet, creating it if there is none."""
     pet = active_code.pet
     lock_pet_threads(pet.id, InactiveCodeError)
-    thread = find_finder_thread(pet, finder) or Thread(pet=pet, **finder.thread_key)
+    thread = find_finder_thread(pet.id, finder) or Thread(pet=pet, **finder.thread_key)
     thread.public_code = active_code.code
     thread.source = active_code.source
     db.session.add(thread)

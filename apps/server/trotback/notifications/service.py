@@ -1,11 +1,11 @@
 from sqlalchemy import delete
 
-from trotback.auth.models import UserSession
+from trotback.auth.sessions import ActiveSession
 from trotback.database import acquire_transaction_lock, db
 from trotback.notifications.models import PendingReceipt, PushToken
 
 
-def register_push_token(token: str, session: UserSession) -> None:
+def register_push_token(token: str, session: ActiveSession) -> None:
     """Make `token` the one push token of `session`."""
     acquire_transaction_lock(token)
     # Deleting another user's row also deletes the pushes queued for that user on this device.

@@ -1,6 +1,11 @@
 from datetime import date
+from typing import Protocol
 
-from trotback.pets.models import Pet
+
+class AgeColumns(Protocol):
+    birth_date: date | None
+    age_estimate_months: int | None
+    age_estimated_on: date | None
 
 
 def count_whole_months(start_date: date, end_date: date) -> int:
@@ -10,7 +15,7 @@ def count_whole_months(start_date: date, end_date: date) -> int:
     return max(month_count, 0)
 
 
-def compute_age_months(pet: Pet, today: date) -> int | None:
+def compute_age_months(pet: AgeColumns, today: date) -> int | None:
     if pet.birth_date is not None:
         return count_whole_months(pet.birth_date, today)
     if pet.age_estimate_months is None:

@@ -5,12 +5,10 @@ from typing import Any
 
 from flask import Response, request
 
-from trotback.database import db
 from trotback.dependencies import get_dependencies
 from trotback.photos.errors import PhotoNotFoundError
 from trotback.photos.images import create_thumbnail
 from trotback.photos.media_store import MediaStore
-from trotback.photos.models import Photo
 from trotback.thread_pool import run_in_thread_pool
 
 logger = logging.getLogger(__name__)
@@ -49,19 +47,17 @@ def read_thumbnail(media_store: MediaStore, storage_key: str, width: int) -> byt
     )
 
 
-def build_photo_response(photo: Photo, requested_width: int) -> Response:
-    """Answer with the image or 304. The caller has authorized access to `photo`."""
-    # Return the connection to the pool before waiting for the encoder.
-    db.session.close()
+def build_photo_response(storage_key: str, requested_width: int) -> Response:
+    """Answer with the image or 304. The caller has authorized access to the photo."""
     media_store = get_dependencies().media_store
     width = next((width for width in THUMBNAIL_WIDTHS if width >= requested_width), None)
-    etag = f"{photo.storage_key}-{width or 'original'}"
+    etag = f"{storage_key}-{width or 'original'}"
     if request.if_none_match.contains_weak(etag):
         response = Response(status=304)
     elif width is None:
-        response = Response(read_original(media_store, photo.storage_key), mimetype="image/jpeg")
+        response = Response(read_original(media_store, storage_key), mimetype="image/jpeg")
     else:
-        thumbnail = read_thumbnail(media_store, photo.storage_key, width)
+        thumbnail = read_thumbnail(media_store, storage_key, width)
         response = Response(thumbnail, mimetype="image/webp")
     response.set_etag(etag)
     # Every use is revalidated, so that a revoked code stops serving the photo at once.

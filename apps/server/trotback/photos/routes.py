@@ -69,8 +69,8 @@ def reorder_photos(pet_id: UUID, body: PhotoOrderRequest) -> PhotoListResponse:
 @blueprint.doc(responses=IMAGE_RESPONSE_DOCUMENTATION)
 def get_photo(photo_id: UUID, query: PhotoSizeQuery) -> Response:
     """Return one of the user's photos."""
-    photo = service.get_owned_photo(photo_id, owner_id=get_current_user_id())
-    response = build_photo_response(photo, query.w)
+    storage_key = service.get_owned_storage_key(photo_id, owner_id=get_current_user_id())
+    response = build_photo_response(storage_key, query.w)
     # The pixels of an id never change, so the owner's session may reuse them without a connection.
     response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
     response.vary.add("Authorization")

@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
+from trotback.autocommit_queries import fetch_first_row
 from trotback.database import db
 from trotback.pets.models import Pet
 from trotback.photos.deletions import schedule_media_deletion
@@ -11,6 +12,13 @@ from trotback.photos.models import Photo
 from trotback.photos.schemas import PhotoOrderRequest
 from trotback.sync.service import claim_field, record_tombstone
 
+OWNED_PHOTO_STATEMENT = (
+    select(Photo)
+    .join(Pet, Pet.id == Photo.pet_id)
+    .where(Photo.id == bindparam("photo_id"), Pet.owner_id == bindparam("owner_id"))
+)
+OWNED_STORAGE_KEY_STATEMENT = OWNED_PHOTO_STATEMENT.with_only_columns(Photo.storage_key)
+
 
 def list_photos(pet: Pet) -> Sequence[Photo]:
     return db.session.scalars(
@@ -18,26 +26,21 @@ def list_photos(pet: Pet) -> Sequence[Photo]:
     ).all()
 
 
-def get_owned_photo(photo_id: UUID, *, owner_id: str) -> Photo:
-    photo = db.session.scalar(
-        select(Photo)
-        .join(Pet, Pet.id == Photo.pet_id)
-        .where(Photo.id == photo_id, Pet.owner_id == owner_id)
-    )
-    if photo is None:
+def get_owned_storage_key(photo_id: UUID, *, owner_id: str) -> str:
+    row = fetch_first_row(OWNED_STORAGE_KEY_STATEMENT, {"photo_id": photo_id, "owner_id": owner_id})
+    if row is None:
         raise PhotoNotFoundError(f"No photo with id={photo_id} and owner_id={owner_id}")
-    return photo
+    return str(row.storage_key)
 
 
 def lock_owned_photo(photo_id: UUID, *, owner_id: str) -> Photo:
     """Lock the photo's pet, as every write to a pet's rows does, then read the photo."""
-    db.session.execute(
-        select(Pet.id)
-        .join(Photo, Pet.id == Photo.pet_id)
-        .where(Photo.id == photo_id, Pet.owner_id == owner_id)
-        .with_for_update(of=Pet)
-    )
-    return get_owned_photo(photo_id, owner_id=owner_id)
+    parameters = {"photo_id": photo_id, "owner_id": owner_id}
+    db.session.execute(OWNED_STORAGE_KEY_STATEMENT.with_for_update(of=Pet), parameters)
+    photo = db.session.scalar(OWNED_PHOTO_STATEMENT, parameters)
+    if photo is None:
+        raise PhotoNotFoundError(f"No photo with id={photo_id} and owner_id={owner_id}")
+    return photo
 
 
 def reorder_photos(pet: Pet, body: PhotoOrderRequest) -> Sequence[Photo]:

@@ -26,10 +26,10 @@ def get_profile_viewer(code: str, headers: FinderTokenHeader) -> ProfileViewerRe
     """Return how the caller, with or without an account, is related to the pet."""
     pet = get_active_code(code).pet
     user_id = find_current_user_id()
-    thread = find_finder_thread(pet, Finder(headers.x_finder_token, user_id))
+    thread = find_finder_thread(pet.id, Finder(headers.x_finder_token, user_id))
     if thread is None and user_id:
         # The caller may have written from this device before signing in.
-        thread = find_finder_thread(pet, Finder(headers.x_finder_token))
+        thread = find_finder_thread(pet.id, Finder(headers.x_finder_token))
     return ProfileViewerResponse(
         own_pet_id=pet.id if pet.owner_id == user_id else None,
         thread_token=build_thread_token(thread) if thread else None,

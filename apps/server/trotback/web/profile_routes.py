@@ -5,8 +5,8 @@ from flask.typing import ResponseReturnValue
 
 from trotback.dependencies import get_settings
 from trotback.messaging.threads import Finder, build_thread_token, find_finder_thread, open_thread
-from trotback.public_profiles.codes import ActiveCode, get_active_code
-from trotback.public_profiles.service import build_public_profile
+from trotback.public_profiles.codes import get_active_code
+from trotback.public_profiles.service import build_public_profile, get_profile_row
 from trotback.tokens import generate_token
 from trotback.web.finder_cookie import find_finder_token, set_finder_cookie
 from trotback.web.message_form import MessageForm, submit_message_form
@@ -14,12 +14,13 @@ from trotback.web.message_form import MessageForm, submit_message_form
 blueprint = Blueprint("profile_pages", __name__)
 
 
-def render_profile_page(active_code: ActiveCode, finder: Finder, form: MessageForm) -> Response:
+def render_profile_page(code: str, finder: Finder, form: MessageForm) -> Response:
+    row = get_profile_row(code)
     is_returning_finder = find_finder_token() is not None
-    thread = find_finder_thread(active_code.pet, finder) if is_returning_finder else None
+    thread = find_finder_thread(row.pet_id, finder) if is_returning_finder else None
     html = render_template(
         "profile.html",
-        profile=build_public_profile(active_code),
+        profile=build_public_profile(row),
         finder_token=finder.token,
         thread_token=build_thread_token(thread) if thread else None,
         form=form,
@@ -32,7 +33,7 @@ def render_profile_page(active_code: ActiveCode, finder: Finder, form: MessageFo
 @blueprint.get("/t/<path:code>")
 def show_profile(code: str) -> Response:
     finder = Finder(find_finder_token() or generate_token())
-    response = render_profile_page(get_active_code(code.rstrip("/")), finder, MessageForm())
+    response = render_profile_page(code.rstrip("/"), finder, MessageForm())
     set_finder_cookie(response, finder.token)
     return response
 
@@ -43,5 +44,5 @@ def contact_owner(code: str) -> ResponseReturnValue:
     finder = Finder(find_finder_token() or generate_token())
     result = submit_message_form(lambda: open_thread(active_code, finder))
     if isinstance(result, MessageForm):
-        return render_profile_page(active_code, finder, result)
+        return render_profile_page(code, finder, result)
     return result

@@ -16,7 +16,9 @@ CONTENT_SECURITY_POLICY = (
 
 
 def get_csp_nonce() -> str:
-    nonce: str = g.setdefault("csp_nonce", secrets.token_urlsafe(16))
+    if "csp_nonce" not in g:
+        g.csp_nonce = secrets.token_urlsafe(16)
+    nonce: str = g.csp_nonce
     return nonce
 
 
