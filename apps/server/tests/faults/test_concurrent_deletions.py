@@ -27,7 +27,7 @@ DEFAULT_ROUTES = [
     "POST /public/{code}/abuse-reports",
     "POST /pets/{pet_id}/photos",
     "POST /pets/{pet_id}/lost-reports",
-    "GET /inbox",
+    "GET /conversations/{thread_token}",
 ]
 ROUTES = (
     LINK_ROUTES + OWNER_ROUTES + SESSION_ROUTES

@@ -119,6 +119,9 @@ def build_finder_message(message: Message) -> MessageResponse:
 
 
 def build_finder_thread(thread: Thread) -> FinderThreadResponse:
+    # A thread is stored together with its first message.
+    if not thread.messages:
+        raise ThreadNotFoundError(f"Thread with id={thread.id} was deleted during the request")
     active_code = find_thread_code(thread)
     thread_token = build_thread_token(thread)
     return FinderThreadResponse(
