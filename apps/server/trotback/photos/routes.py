@@ -6,7 +6,11 @@ from trotback.auth.current_session import get_current_user_id, login_required
 from trotback.database import db
 from trotback.pets.service import get_owned_pet
 from trotback.photos import service
-from trotback.photos.downloads import IMAGE_RESPONSE_DOCUMENTATION, build_photo_response
+from trotback.photos.downloads import (
+    IMAGE_RESPONSE_DOCUMENTATION,
+    build_photo_response,
+    find_thumbnail_variant,
+)
 from trotback.photos.models import Photo
 from trotback.photos.schemas import (
     PhotoListResponse,
@@ -70,7 +74,7 @@ def reorder_photos(pet_id: UUID, body: PhotoOrderRequest) -> PhotoListResponse:
 def get_photo(photo_id: UUID, query: PhotoSizeQuery) -> Response:
     """Return one of the user's photos."""
     storage_key = service.get_owned_storage_key(photo_id, owner_id=get_current_user_id())
-    response = build_photo_response(storage_key, query.w)
+    response = build_photo_response(storage_key, find_thumbnail_variant(query.w))
     # The pixels of an id never change, so the owner's session may reuse them without a connection.
     response.headers["Cache-Control"] = "private, max-age=31536000, immutable"
     response.vary.add("Authorization")

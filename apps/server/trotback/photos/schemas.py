@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from apiflask.fields import UploadFile
@@ -34,6 +34,10 @@ class PhotoOrderRequest(EditRequest):
 
 class PhotoSizeQuery(BaseModel):
     w: int = Field(MAX_EDGE_PIXELS, ge=1, description="Rounded up to 160, 320, 640, 1280 or 2048.")
+
+
+class CoverPhotoQuery(PhotoSizeQuery):
+    crop: Literal["none", "banner"] = Field("none", description="A banner is 8:5 and ignores w.")
 
 
 class PhotoResponse(ResponseSchema):

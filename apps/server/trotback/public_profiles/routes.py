@@ -1,7 +1,12 @@
 from flask import Response
 
-from trotback.photos.downloads import IMAGE_RESPONSE_DOCUMENTATION, build_photo_response
-from trotback.photos.schemas import PhotoSizeQuery
+from trotback.photos.downloads import (
+    BANNER_VARIANT,
+    IMAGE_RESPONSE_DOCUMENTATION,
+    build_photo_response,
+    find_thumbnail_variant,
+)
+from trotback.photos.schemas import CoverPhotoQuery
 from trotback.public_profiles.schemas import PublicProfileResponse
 from trotback.public_profiles.service import (
     build_public_profile,
@@ -21,8 +26,9 @@ def get_public_profile(code: str) -> PublicProfileResponse:
 
 
 @blueprint.get("/public/<code>/photo")
-@blueprint.input(PhotoSizeQuery, location="query", arg_name="query")
+@blueprint.input(CoverPhotoQuery, location="query", arg_name="query")
 @blueprint.doc(responses=IMAGE_RESPONSE_DOCUMENTATION)
-def get_public_photo(code: str, query: PhotoSizeQuery) -> Response:
+def get_public_photo(code: str, query: CoverPhotoQuery) -> Response:
     """Return the pet's cover photo."""
-    return build_photo_response(get_cover_storage_key(code), query.w)
+    variant = BANNER_VARIANT if query.crop == "banner" else find_thumbnail_variant(query.w)
+    return build_photo_response(get_cover_storage_key(code), variant)

@@ -28,7 +28,7 @@
 </p>
 {% endif %}
 {% if profile.photo_path %}
-<img class="cover" src="{{ profile.photo_path }}?w=640" alt="{{ profile.name }}" fetchpriority="high">
+<img class="cover" src="{{ profile.photo_path }}?crop=banner" alt="{{ profile.name }}" fetchpriority="high">
 {% else %}
 <div class="cover cover-placeholder">{{ render_icon(profile.species) }}</div>
 {% endif %}
