@@ -24,8 +24,8 @@ from trotback.notifications.push_sender import (
 logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_REQUESTS = 6
-# The extra 5% keeps the arrival rate within the limit when network latency varies.
-REQUEST_INTERVAL_SECONDS = 1.05 * MAX_PUSH_BATCH_SIZE / MAX_PUSHES_PER_SECOND
+# If network latency makes two batches arrive too close together, Expo's 429 causes a retry.
+REQUEST_INTERVAL_SECONDS = MAX_PUSH_BATCH_SIZE / MAX_PUSHES_PER_SECOND
 
 # Outbox row id -> its message, in request order.
 PushBatch = dict[int, PushMessage]
