@@ -45,7 +45,8 @@ export default withLargerAsyncStorage({
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
     icon: { light: `${ICON_DIRECTORY}/app.png`, dark: `${ICON_DIRECTORY}/logo.png` },
-    associatedDomains: appLinkHosts.map(host => `applinks:${host}`),
+    // Without webcredentials, iOS neither suggests nor saves a password.
+    associatedDomains: appLinkHosts.flatMap(host => [`applinks:${host}`, `webcredentials:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -19,6 +19,14 @@ def test_apple_file_claims_only_tag_links(client, monkeypatch):
     ]
 
 
+def test_apple_file_allows_password_autofill(client, monkeypatch):
+    monkeypatch.setattr(get_settings(), "apple_team_id", "A1B2C3D4E5")
+
+    assert client.get(APPLE_PATH).json["webcredentials"] == {
+        "apps": ["A1B2C3D4E5.app.trotback.mobile"]
+    }
+
+
 def test_android_file_lists_each_fingerprint_in_upper_case(client, monkeypatch):
     monkeypatch.setattr(get_settings(), "android_cert_fingerprint", "ab:01, CD:02")
 

@@ -15,8 +15,9 @@ def get_apple_association() -> Response:
     team_id = get_settings().apple_team_id
     if not team_id:
         abort(404)
-    details = {"appIDs": [f"{team_id}.{APP_IDENTIFIER}"], "components": [{"/": "/t/*"}]}
-    return jsonify({"applinks": {"details": [details]}})
+    app_ids = [f"{team_id}.{APP_IDENTIFIER}"]
+    details = {"appIDs": app_ids, "components": [{"/": "/t/*"}]}
+    return jsonify({"applinks": {"details": [details]}, "webcredentials": {"apps": app_ids}})
 
 
 @blueprint.get("/assetlinks.json")
