@@ -4,8 +4,12 @@ import { spawn } from 'node:child_process'
 import concurrently from 'concurrently'
 
 const serverPort = Number(process.env.PORT ?? 8000)
-// Expo's CLI then needs neither an account nor the internet.
-const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_API_PORT: serverPort }
+const env = {
+  // Offline, Expo's CLI needs neither an account nor the internet. Expo Go on an iPhone needs both.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_PUBLIC_DEV_API_PORT: serverPort,
+}
 
 const { result } = concurrently(
   [
