@@ -9,9 +9,10 @@ export function useConnectivitySync(): void {
   const { network } = useServices()
   useEffect(() => network.subscribe(isOnline => onlineManager.setOnline(isOnline)), [network])
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active')
-    )
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS is 'inactive' under a permission prompt or Control Centre, and keeps running.
+      if (state !== 'inactive') focusManager.setFocused(state === 'active')
+    })
     return () => subscription.remove()
   }, [])
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { commonText } from '@/i18n/common'
 import { useServices } from '@/providers/ServicesProvider'
 import type { DatePickerOptions } from '@/services/date-picker'
+import { showErrorToast } from '@/store/toast-store'
 import { layout } from '@/theme'
 
 import { BottomSheet } from './BottomSheet'
@@ -23,7 +24,11 @@ export function DatePickerModal({ title, onClose, ...options }: DatePickerModalP
 
   useEffect(() => {
     if (!('openDialog' in datePicker)) return
-    void datePicker.openDialog(initialProps.current.options).then(initialProps.current.onClose)
+    const { options, onClose } = initialProps.current
+    datePicker.openDialog(options).then(onClose, (error: unknown) => {
+      showErrorToast(error)
+      onClose(null)
+    })
   }, [datePicker])
 
   if ('openDialog' in datePicker) return null

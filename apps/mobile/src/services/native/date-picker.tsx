@@ -13,24 +13,29 @@ function openAndroidPicker(
   value: Date,
   maximumDate?: Date
 ): Promise<Date | null> {
-  return new Promise(resolve => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
       maximumDate,
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
+      onError: reject,
     })
   })
 }
 
 /** Android has no combined picker, so the time dialog follows the date dialog. */
-async function openDialog({ mode, value, maximumDate }: DatePickerOptions): Promise<Date | null> {
+export async function openDialog({
+  mode,
+  value,
+  maximumDate,
+}: DatePickerOptions): Promise<Date | null> {
   const date = await openAndroidPicker('date', value, maximumDate)
   return date && mode === 'datetime' ? openAndroidPicker('time', date) : date
 }
 
-function InlinePicker({ onChange, ...options }: InlineDatePickerProps): ReactNode {
+export function InlinePicker({ onChange, ...options }: InlineDatePickerProps): ReactNode {
   return (
     <DateTimePicker
       {...options}

@@ -3,15 +3,18 @@ import * as Location from 'expo-location'
 
 import type { LocationService } from '@/services/location'
 
-import { getPermissionStatus } from './permissions'
+import { getPermissionStatus, requestMissingPermission } from './permissions'
 
 // A new GPS fix can take longer than the timeout indoors.
 const RECENT_POSITION_OPTIONS = { maxAge: 30_000, requiredAccuracy: 50 }
 
 export const location: LocationService = {
   getPermission: async () => getPermissionStatus(await Location.getForegroundPermissionsAsync()),
-  requestPermission: async () =>
-    getPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+  requestPermission: () =>
+    requestMissingPermission(
+      Location.getForegroundPermissionsAsync,
+      Location.requestForegroundPermissionsAsync
+    ),
   getCurrentCoordinates: async () => {
     const { coords } =
       (await Location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo'
+import { AppState } from 'react-native'
 
 import type { NetworkService } from '@/services/http'
 
@@ -9,6 +10,16 @@ export function createNetworkService(baseUrl: string): NetworkService {
     reachabilityShouldRun: () => false,
   })
   return {
-    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    subscribe: listener => {
+      const unsubscribe = NetInfo.addEventListener(state => listener(state.isConnected !== false))
+      // iOS reports no network change to a suspended app.
+      const appStateSubscription = AppState.addEventListener('change', state => {
+        if (state === 'active') void NetInfo.refresh()
+      })
+      return () => {
+        unsubscribe()
+        appStateSubscription.remove()
+      }
+    },
   }
 }

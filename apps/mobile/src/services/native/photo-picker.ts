@@ -4,12 +4,17 @@ import * as ImagePicker from 'expo-image-picker'
 import { PermissionDeniedError } from '@/services/permissions'
 import type { PhotoPickerService, PickedPhoto } from '@/services/photos'
 
+import { requestMissingPermission } from './permissions'
+
 // Android's picker throws for a limit above MediaStore.getPickImagesMaxLimit().
 const MAX_SELECTION_COUNT = 100
 
 async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync()
-  if (!granted) throw new PermissionDeniedError('camera')
+  const status = await requestMissingPermission(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync
+  )
+  if (status !== 'granted') throw new PermissionDeniedError('camera')
   return ImagePicker.launchCameraAsync({ mediaTypes: 'images', exif: true })
 }
 

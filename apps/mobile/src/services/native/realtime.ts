@@ -2,6 +2,8 @@ import { io } from 'socket.io-client'
 
 import type { RealtimeService } from '@/services/http'
 
+export const RESTART_INTERVAL_MS = 30_000
+
 export function createRealtimeService(baseUrl: string): RealtimeService {
   return {
     connect: (token, { onEvent, onConnectionChange }) => {
@@ -9,7 +11,14 @@ export function createRealtimeService(baseUrl: string): RealtimeService {
       socket.on('connect', () => onConnectionChange(true))
       socket.on('disconnect', () => onConnectionChange(false))
       socket.onAny((eventName: string) => onEvent(eventName))
-      return () => socket.disconnect()
+      // Socket.IO retries a lost transport, but not a server's disconnect or a failed handshake.
+      const intervalId = setInterval(() => {
+        if (!socket.connected) socket.disconnect().connect()
+      }, RESTART_INTERVAL_MS)
+      return () => {
+        clearInterval(intervalId)
+        socket.disconnect()
+      }
     },
   }
 }

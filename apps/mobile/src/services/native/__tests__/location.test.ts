@@ -6,6 +6,7 @@ import { location } from '../location'
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }))
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
@@ -14,8 +15,18 @@ jest.mock('expo-location', () => ({
 const nativeLocation = jest.mocked(Location)
 const position = { coords: { latitude: 53.82, longitude: -1.58 } } as Location.LocationObject
 
+afterEach(() => jest.resetAllMocks())
+
+test('a granted permission is not requested again', async () => {
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue({ granted: true } as never)
+
+  expect(await location.requestPermission()).toBe('granted')
+  expect(nativeLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled()
+})
+
 test('a permanent refusal is denied', async () => {
   const response = { granted: false, canAskAgain: false }
+  nativeLocation.getForegroundPermissionsAsync.mockResolvedValue(response as never)
   nativeLocation.requestForegroundPermissionsAsync.mockResolvedValue(response as never)
 
   expect(await location.requestPermission()).toBe('denied')

@@ -5,6 +5,7 @@ import { PermissionDeniedError } from '@/services/permissions'
 import { photoPicker } from '../photo-picker'
 
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: () => Promise.resolve({ granted: false, canAskAgain: true }),
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }))

@@ -1,27 +1,33 @@
 import type { UploadOptions } from 'expo-file-system'
 
+import type { UploadRequest } from '@/services/http'
+
 import { uploadFile } from '../upload'
 
 let mockOptions: UploadOptions
+const mockResponse = { status: 415, body: '{"code":"unsupported_image"}' }
 
 jest.mock('expo-file-system', () => ({
   UploadType: { MULTIPART: 1 },
   File: class {
     upload(_url: string, options: UploadOptions) {
       mockOptions = options
-      return Promise.resolve({ status: 201, body: '{}' })
+      return options.signal?.aborted
+        ? Promise.reject(new Error('Aborted'))
+        : Promise.resolve(mockResponse)
     }
   },
 }))
 
-function sendUpload(onProgress: (fraction: number) => void = jest.fn()) {
+function sendUpload(overrides: Partial<UploadRequest> = {}) {
   return uploadFile({
     url: 'https://trotback.example/pets/pet-1/photos',
     headers: { Authorization: 'Bearer token' },
     signal: new AbortController().signal,
     fileUri: 'file:///photo-1.jpg',
     fields: { id: 'photo-1' },
-    onProgress,
+    onProgress: jest.fn(),
+    ...overrides,
   })
 }
 
@@ -36,9 +42,20 @@ test('the file and fields are sent as authorized multipart data', async () => {
   })
 })
 
+test('an error status resolves with its body', async () => {
+  expect(await sendUpload()).toEqual(mockResponse)
+})
+
+test('an aborted upload rejects', async () => {
+  const controller = new AbortController()
+  controller.abort()
+
+  await expect(sendUpload({ signal: controller.signal })).rejects.toThrow('Aborted')
+})
+
 test('progress is a fraction, reported once the total is known', async () => {
   const fractions: number[] = []
-  await sendUpload(fraction => fractions.push(fraction))
+  await sendUpload({ onProgress: fraction => fractions.push(fraction) })
 
   mockOptions.onProgress?.({ bytesSent: 0, totalBytes: -1 })
   mockOptions.onProgress?.({ bytesSent: 50, totalBytes: 200 })
