@@ -18,6 +18,15 @@ class FakeDatePicker {
   openDialog = (): Promise<Date | null> => Promise.resolve(this.nextDate)
 }
 
+class FakeInstallation {
+  isInitialized = true
+
+  isNew = (): boolean => !this.isInitialized
+  markInitialized = (): void => {
+    this.isInitialized = true
+  }
+}
+
 class FakeSplashScreen {
   isVisible = true
 
@@ -34,6 +43,7 @@ export class FakeServices implements Services {
   haptics = { playEffect: (): void => undefined }
   http = new InMemoryApi()
   imageCache = new InMemoryImageCache()
+  installation = new FakeInstallation()
   links = new FakeLinks()
   location = new FakeLocation()
   network = new FakeNetwork(this.http)

@@ -25,6 +25,7 @@ export async function createBrowserServices(): Promise<Services> {
     haptics: { playEffect: () => undefined },
     http: { baseUrl, sendRequest, uploadFile },
     imageCache: { cacheImage: () => Promise.resolve() },
+    installation: { isNew: () => false, markInitialized: () => undefined },
     links,
     location,
     network,

@@ -21,7 +21,9 @@ test('the splash screen stays while the session loads', async () => {
 
 test('the splash screen hides if the session fails to load', async () => {
   const services = new FakeServices()
-  jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('Read failed'))
+  services.installation.isNew = () => {
+    throw new Error('Read failed')
+  }
   // React logs each error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation()
 

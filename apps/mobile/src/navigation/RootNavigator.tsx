@@ -29,6 +29,8 @@ import { TagLinkDispatcher } from './tag-links'
 import type { StackParamList } from './types'
 
 const Stack = createNativeStackNavigator<StackParamList>()
+// iOS 26 goes back on a swipe from anywhere, which competes with a slider or a dragged photo.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false }
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useAppTheme()
@@ -56,12 +58,20 @@ export function RootNavigator(): ReactNode {
             {session ? (
               <>
                 <Stack.Screen name="Tabs" component={TabNavigator} />
-                <Stack.Screen name="ReportLost" component={ReportLostScreen} />
+                <Stack.Screen
+                  name="ReportLost"
+                  component={ReportLostScreen}
+                  options={EDGE_SWIPE_OPTIONS}
+                />
                 <Stack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
                 <Stack.Screen name="PetForm" component={PetFormScreen} />
                 <Stack.Screen name="ClinicForm" component={ClinicFormScreen} />
                 <Stack.Screen name="VetRecordForm" component={VetRecordFormScreen} />
-                <Stack.Screen name="PetDetail" component={PetDetailScreen} />
+                <Stack.Screen
+                  name="PetDetail"
+                  component={PetDetailScreen}
+                  options={EDGE_SWIPE_OPTIONS}
+                />
                 <Stack.Screen name="Poster" component={PosterScreen} />
                 <Stack.Screen name="Thread" component={ThreadScreen} />
                 <Stack.Screen name="ReplyNotification" component={ReplyNotificationScreen} />

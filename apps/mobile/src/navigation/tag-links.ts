@@ -4,6 +4,7 @@ import { create } from 'zustand'
 
 import { extractLinkedCode } from '@/lib/tag-code'
 import { useServices } from '@/providers/ServicesProvider'
+import { cancelConfirmation } from '@/store/confirmation-store'
 
 const usePendingLinkStore = create<{ code: string | null }>(() => ({ code: null }))
 
@@ -28,6 +29,7 @@ export function TagLinkDispatcher(): null {
   useEffect(() => {
     if (!code) return
     usePendingLinkStore.setState({ code: null })
+    cancelConfirmation()
     navigation.dispatch(StackActions.push('PublicProfile', { code }))
   }, [code, navigation])
   return null

@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { z } from 'zod'
 
 import { useServices } from '@/providers/ServicesProvider'
+import { cancelConfirmation } from '@/store/confirmation-store'
 
 const pushDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message'), threadId: z.string() }),
@@ -36,7 +37,9 @@ export function useNotificationTaps(): void {
     () =>
       push.subscribeToTaps(rawData => {
         const { data } = pushDataSchema.safeParse(rawData)
-        if (data) navigation.dispatch(buildTapAction(data))
+        if (!data) return
+        cancelConfirmation()
+        navigation.dispatch(buildTapAction(data))
       }),
     [navigation, push]
   )

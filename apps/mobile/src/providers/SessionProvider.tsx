@@ -30,7 +30,6 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     store.getState().restoreSession().catch(setRestoreError)
-    void sendPendingLogouts(services)
     return () => {
       const lastSession = store.getState().session
       if (lastSession) closeSession(lastSession)

@@ -4,6 +4,7 @@ import type { HapticsService, LinkService, SharingService } from './device'
 import type { DeviceInfoService } from './device-info'
 import type { HttpService, NetworkService, RealtimeService } from './http'
 import type { ImageCacheService } from './image-cache'
+import type { InstallationService } from './installation'
 import type { LocationService } from './location'
 import type { PhotoFileService, PhotoPickerService } from './photos'
 import type { PushService } from './push'
@@ -19,6 +20,7 @@ export interface Services {
   haptics: HapticsService
   http: HttpService
   imageCache: ImageCacheService
+  installation: InstallationService
   links: LinkService
   location: LocationService
   network: NetworkService

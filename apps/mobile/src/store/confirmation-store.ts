@@ -16,12 +16,16 @@ export const useConfirmationStore = create<{ confirmation: Confirmation | null }
   confirmation: null,
 }))
 
+export function cancelConfirmation(): void {
+  useConfirmationStore.getState().confirmation?.onAnswer(false)
+}
+
 /** Shows a dialog, and resolves to true if the user confirms. */
 export function requestConfirmation(
   text: ConfirmationText,
   { isDestructive = true } = {}
 ): Promise<boolean> {
-  useConfirmationStore.getState().confirmation?.onAnswer(false)
+  cancelConfirmation()
   return new Promise(resolve => {
     function onAnswer(isConfirmed: boolean): void {
       useConfirmationStore.setState({ confirmation: null })

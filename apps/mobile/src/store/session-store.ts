@@ -11,6 +11,8 @@ import {
 } from '@/lib/session/session'
 import type { Services } from '@/services'
 
+import { cancelConfirmation } from './confirmation-store'
+
 export const CREDENTIALS_KEY = 'session-v1'
 
 export interface SessionState {
@@ -24,12 +26,27 @@ export interface SessionState {
   deleteAccount: () => Promise<void>
 }
 
+async function readCredentials({ secureStorage }: Services): Promise<SessionCredentials | null> {
+  // The keystore can become unreadable, such as after a restore from a backup.
+  const storedJson = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null)
+  return storedJson ? (JSON.parse(storedJson) as SessionCredentials) : null
+}
+
+/** The iOS keychain outlives an uninstall, which the user expects to sign them out. */
+async function endPreviousInstallationSession(services: Services): Promise<void> {
+  const credentials = await readCredentials(services)
+  if (!credentials) return
+  await enqueueLogout(services.secureStorage, credentials.token)
+  await services.secureStorage.removeItem(CREDENTIALS_KEY)
+}
+
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { secureStorage, photoFiles, sharing } = services
+  const { installation, secureStorage, photoFiles, sharing } = services
 
   return createStore<SessionState>((setState, getState) => {
     function closeCurrentSession(status: SessionState['status']): void {
       const { session } = getState()
+      cancelConfirmation()
       setState({ status, session: null })
       if (session) closeSession(session)
     }
@@ -57,11 +74,14 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       status: 'restoring',
       session: null,
       restoreSession: async () => {
-        // The keystore can become unreadable, such as after a restore from a backup.
-        const storedJson = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null)
-        if (!storedJson) return setState({ status: 'signedOut' })
-        const session = await loadSession(JSON.parse(storedJson) as SessionCredentials)
-        setState({ status: 'signedIn', session })
+        if (installation.isNew()) {
+          await endPreviousInstallationSession(services)
+          installation.markInitialized()
+        }
+        void sendPendingLogouts(services)
+        const credentials = await readCredentials(services)
+        if (!credentials) return setState({ status: 'signedOut' })
+        setState({ status: 'signedIn', session: await loadSession(credentials) })
       },
       signIn: async ({ token, user }) => {
         // Two sign-in requests can overlap, and two outboxes must never share one storage.

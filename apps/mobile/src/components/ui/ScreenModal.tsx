@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
 import { useModalBehavior } from '@/hooks/use-modal-behavior'
+import { useConfirmationStore } from '@/store/confirmation-store'
 
 interface ScreenModalProps {
   onClose: () => void
@@ -16,10 +17,17 @@ interface ScreenModalProps {
  */
 export function ScreenModal({ onClose, children }: ScreenModalProps): ReactNode {
   const isVisible = useIsFocused()
+  const isCovered = useConfirmationStore(({ confirmation }) => confirmation !== null)
   useModalBehavior(onClose, { isVisible })
   return (
     <Portal>
-      <View style={[styles.container, !isVisible && styles.hidden]}>{children}</View>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[styles.container, !isVisible && styles.hidden]}
+      >
+        {children}
+      </View>
     </Portal>
   )
 }

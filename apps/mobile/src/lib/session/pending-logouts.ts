@@ -6,7 +6,9 @@ import type { SecureStorage } from '@/services/storage'
 const STORAGE_KEY = 'pending-logouts-v1'
 
 async function readTokens(secureStorage: SecureStorage): Promise<string[]> {
-  return JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? '[]') as string[]
+  // An unreadable keystore entry must not prevent a sign-out.
+  const storedJson = await secureStorage.getItem(STORAGE_KEY).catch(() => null)
+  return JSON.parse(storedJson ?? '[]') as string[]
 }
 
 export async function enqueueLogout(secureStorage: SecureStorage, token: string): Promise<void> {

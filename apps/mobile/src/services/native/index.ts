@@ -7,6 +7,7 @@ import { deviceInfo } from './device-info'
 import { haptics } from './haptics'
 import { sendRequest } from './http'
 import { imageCache } from './image-cache'
+import { installation } from './installation'
 import { links } from './links'
 import { location } from './location'
 import { createNetworkService } from './network'
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     haptics,
     http: { baseUrl, sendRequest, uploadFile },
     imageCache,
+    installation,
     links,
     location,
     network: createNetworkService(baseUrl),
