@@ -14,10 +14,11 @@ from trotback.web.message_form import MessageForm, submit_message_form
 blueprint = Blueprint("profile_pages", __name__)
 
 
-def render_profile_page(code: str, finder: Finder, form: MessageForm) -> Response:
+def render_profile_page(
+    code: str, finder: Finder, form: MessageForm, *, is_new_finder: bool = False
+) -> Response:
     row = get_profile_row(code)
-    is_returning_finder = find_finder_token() is not None
-    thread = find_finder_thread(row.pet_id, finder) if is_returning_finder else None
+    thread = None if is_new_finder else find_finder_thread(row.pet_id, finder)
     html = render_template(
         "profile.html",
         profile=build_public_profile(row),
@@ -32,8 +33,9 @@ def render_profile_page(code: str, finder: Finder, form: MessageForm) -> Respons
 
 @blueprint.get("/t/<path:code>")
 def show_profile(code: str) -> Response:
-    finder = Finder(find_finder_token() or generate_token())
-    response = render_profile_page(code.rstrip("/"), finder, MessageForm())
+    token = find_finder_token()
+    finder = Finder(token or generate_token())
+    response = render_profile_page(code.rstrip("/"), finder, MessageForm(), is_new_finder=not token)
     set_finder_cookie(response, finder.token)
     return response
 

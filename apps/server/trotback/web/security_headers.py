@@ -2,8 +2,7 @@ import secrets
 
 from flask import Response, g
 
-DEFAULT_HEADERS = {
-    "Cache-Control": "no-store",
+SECURITY_HEADERS = {
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex, nofollow",
@@ -23,8 +22,8 @@ def get_csp_nonce() -> str:
 
 
 def add_security_headers(response: Response) -> Response:
-    for name, value in DEFAULT_HEADERS.items():
-        response.headers.setdefault(name, value)
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers.extend(SECURITY_HEADERS)
     if response.mimetype == "text/html":
         policy = CONTENT_SECURITY_POLICY.format(nonce=get_csp_nonce())
         response.headers["Content-Security-Policy"] = policy
