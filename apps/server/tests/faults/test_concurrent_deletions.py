@@ -6,7 +6,7 @@ from itertools import count
 from threading import get_ident
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from tests.support.concurrency import wait_until
 from tests.support.database_locks import count_blocked_connections
@@ -17,7 +17,6 @@ from tests.support.route_requests import (
     SESSION_ROUTES,
     send_route_request,
 )
-from trotback.database import db
 
 # Set INTERLEAVE_ALL_ROUTES=1 to cover every route that reads a user's rows.
 DEFAULT_ROUTES = [
@@ -51,12 +50,12 @@ def interleave_requests(send_request, send_deletion, statement_index, database_u
             )
 
     with ThreadPoolExecutor(1) as executor:
-        event.listen(db.engine, "before_cursor_execute", start_deletion)
+        event.listen(Engine, "before_cursor_execute", start_deletion)
         try:
             response = send_request()
             return (response.status_code, deletions[0].result().status_code) if deletions else None
         finally:
-            event.remove(db.engine, "before_cursor_execute", start_deletion)
+            event.remove(Engine, "before_cursor_execute", start_deletion)
 
 
 def collect_statuses(scenario, route, deleting_client, deletion_route, database_url):
