@@ -39,10 +39,14 @@ export function createPushService(): PushService {
       return (await Notifications.getExpoPushTokenAsync()).data
     },
     subscribeToTaps: listener => {
+      let previousIdentifier: string | undefined
       function handleResponse(response: Notifications.NotificationResponse | null): void {
         if (!response) return
         Notifications.clearLastNotificationResponse()
-        listener(response.notification.request.content.data)
+        const { identifier, content } = response.notification.request
+        // The tap that launched the app can arrive both as the last response and as an event.
+        if (identifier !== previousIdentifier) listener(content.data)
+        previousIdentifier = identifier
       }
       handleResponse(Notifications.getLastNotificationResponse())
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)

@@ -16,6 +16,10 @@ jest.mock('expo-notifications', () => ({
 
 const notifications = jest.mocked(Notifications)
 
+function buildResponse(identifier: string, data: object) {
+  return { notification: { request: { identifier, content: { data } } } } as never
+}
+
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
@@ -42,9 +46,7 @@ test('Android’s channels exist before the permission prompt', async () => {
 
 test('the tap that launched the app is delivered once', () => {
   const data = { type: 'message' }
-  notifications.getLastNotificationResponse.mockReturnValue({
-    notification: { request: { content: { data } } },
-  } as never)
+  notifications.getLastNotificationResponse.mockReturnValue(buildResponse('push-1', data))
   notifications.clearLastNotificationResponse.mockImplementation(() => {
     notifications.getLastNotificationResponse.mockReturnValue(null)
   })
@@ -54,4 +56,17 @@ test('the tap that launched the app is delivered once', () => {
   createPushService().subscribeToTaps(tap => taps.push(tap))
 
   expect(taps).toEqual([data])
+})
+
+test('a tap that is reported twice is delivered once', () => {
+  const launchResponse = buildResponse('push-1', { type: 'message' })
+  notifications.getLastNotificationResponse.mockReturnValue(launchResponse)
+  const taps: unknown[] = []
+  createPushService().subscribeToTaps(tap => taps.push(tap))
+  const [emitResponse] = notifications.addNotificationResponseReceivedListener.mock.lastCall!
+
+  emitResponse(launchResponse)
+  emitResponse(buildResponse('push-2', { type: 'pet' }))
+
+  expect(taps).toEqual([{ type: 'message' }, { type: 'pet' }])
 })
