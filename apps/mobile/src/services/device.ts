@@ -19,6 +19,6 @@ export interface SharingService {
   copyText: (text: string) => Promise<void>
   shareText: (text: string) => Promise<void>
   shareJsonFile: (fileName: string, content: string) => Promise<void>
-  /** Deletes the files that `shareJsonFile` wrote to the device. */
+  /** Deletes the exports, tags and posters that were written to the device for sharing. */
   deleteSharedFiles: () => void
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { getLocales } from 'expo-localization'
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy'
 import { printAsync } from 'expo-print'
@@ -9,6 +9,7 @@ import type { ArtworkService } from '@/services/artwork'
 import { PermissionDeniedError } from '@/services/permissions'
 
 import { buildPageHtml, getPaperOptions } from './print-page'
+import { getSharedDirectory } from './sharing'
 
 /** iOS rejects when the user closes the print dialog. Android resolves once the dialog opens. */
 function ignorePrintCancellation(error: Error & { code?: string }): void {
@@ -19,7 +20,9 @@ export const artwork: ArtworkService = {
   captureView: async (view, fileName) => {
     // On iOS, the default method returns a blank image of a view larger than the screen.
     const temporaryUri = await captureRef(view, { format: 'png', useRenderInContext: true })
-    const file = new File(Paths.cache, fileName)
+    const directory = getSharedDirectory()
+    directory.create({ intermediates: true, idempotent: true })
+    const file = new File(directory, fileName)
     // On iOS, temporaryUri is a path without a scheme.
     await new File(temporaryUri.replace(/^\//, 'file:///')).move(file, { overwrite: true })
     return file.uri

@@ -5,7 +5,8 @@ import { Share } from 'react-native'
 
 import type { SharingService } from '@/services/device'
 
-function getSharedDirectory(): Directory {
+/** Holds the files that are handed to other apps. A sign-out deletes it. */
+export function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared-files')
 }
 

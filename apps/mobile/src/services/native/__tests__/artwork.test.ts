@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system'
 import { getLocales } from 'expo-localization'
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy'
 import { printAsync } from 'expo-print'
@@ -7,21 +8,10 @@ import { captureRef } from 'react-native-view-shot'
 import { PermissionDeniedError } from '@/services/permissions'
 
 import { artwork } from '../artwork'
+import { sharing } from '../sharing'
 
-const IMAGE_URI = 'file:///cache/Tag.png'
-const mockContentsByUri = new Map<string, string | undefined>()
+const IMAGE_URI = new File(Paths.cache, 'capture.png').uri
 
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    uri: string
-    constructor(...parts: string[]) {
-      this.uri = parts.join('/')
-    }
-    base64 = () => Promise.resolve(mockContentsByUri.get(this.uri))
-    move = ({ uri }: { uri: string }) => mockContentsByUri.set(uri, mockContentsByUri.get(this.uri))
-  },
-}))
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }))
 jest.mock('expo-media-library/legacy', () => ({
   requestPermissionsAsync: jest.fn(),
@@ -33,21 +23,33 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }))
 
 beforeEach(() => {
   jest.clearAllMocks()
-  mockContentsByUri.clear()
+  const imageFile = new File(IMAGE_URI)
+  imageFile.create({ intermediates: true, overwrite: true })
+  imageFile.write('PNG')
   jest.mocked(getLocales).mockReturnValue([{ regionCode: 'GB' }] as never)
   jest.mocked(printAsync).mockResolvedValue()
 })
 
-test.each(['/tmp/capture.png', 'file:///tmp/capture.png'])(
-  'a capture at %s moves to a named file in the cache',
+test.each([IMAGE_URI, IMAGE_URI.replace('file://', '')])(
+  'a capture at %s moves to a named file',
   async temporaryUri => {
-    mockContentsByUri.set('file:///tmp/capture.png', 'UE5H')
     jest.mocked(captureRef).mockResolvedValue(temporaryUri)
 
-    expect(await artwork.captureView({} as never, 'Tag.png')).toBe(IMAGE_URI)
-    expect(mockContentsByUri.get(IMAGE_URI)).toBe('UE5H')
+    const file = new File(await artwork.captureView({} as never, 'Tag.png'))
+
+    expect(file.name).toBe('Tag.png')
+    expect(await file.text()).toBe('PNG')
   }
 )
+
+test('deleteSharedFiles removes a capture', async () => {
+  jest.mocked(captureRef).mockResolvedValue(IMAGE_URI)
+  const imageUri = await artwork.captureView({} as never, 'Tag.png')
+
+  sharing.deleteSharedFiles()
+
+  expect(new File(imageUri).exists).toBe(false)
+})
 
 test('an image is shared as a PNG', async () => {
   await artwork.shareImage(IMAGE_URI)
@@ -72,8 +74,6 @@ test('a refused save rejects with PermissionDeniedError', async () => {
 })
 
 test('the printed page embeds the image as base64', async () => {
-  mockContentsByUri.set(IMAGE_URI, 'UE5H')
-
   await artwork.printImage(IMAGE_URI)
 
   expect(jest.mocked(printAsync).mock.lastCall![0].html).toContain('"data:image/png;base64,UE5H"')
