@@ -56,3 +56,14 @@ test('a cover photo chosen in the form reaches the server', async ({ page, owner
     .poll(async () => (await owner.api.GET('/pets')).data?.items[0]?.coverPhotoId)
     .toBeTruthy()
 })
+
+test('a double tap on Save queues a new pet once', async ({ page, context, owner }) => {
+  await openApp(page, owner)
+  await pressButton(page, 'Add pet')
+  await fillField(page, 'Name', 'Biscuit')
+  await context.setOffline(true)
+
+  await page.getByRole('button', { name: 'Save' }).dblclick()
+
+  await expect(page.getByRole('button', { name: 'Offline. 1 change' })).toBeVisible()
+})

@@ -1,10 +1,11 @@
 import { SERVER_URL } from '../support/environment'
 import { fillField, openApp, pressButton, test } from '../support/fixtures'
-import { openPetTab } from '../support/pets'
+import { createPet, openPetTab } from '../support/pets'
 import { signInDemoUser } from '../support/users'
 import { captureScreen } from './capture-screen'
 
 test('pets', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('preview-push-denied', 'true'))
   await openApp(page, await signInDemoUser())
   await page.getByText('Biscuit').waitFor()
   await captureScreen(page, 'pets-list')
@@ -31,6 +32,9 @@ test('first pet', async ({ page, owner }) => {
   await captureScreen(page, 'pets-form-error')
   await pressButton(page, 'Add cover photo')
   await captureScreen(page, 'pets-cover-sheet')
+  await page.evaluate(() => localStorage.setItem('preview-photos-denied', 'true'))
+  await pressButton(page, 'Take a photo')
+  await captureScreen(page, 'pets-camera-denied')
   await pressButton(page, 'Close')
   await fillField(page, 'Name', 'Sir Bartholomew Wigglesworth the Third!!')
   await pressButton(page, 'Save')
@@ -46,4 +50,13 @@ test('pets loading and error', async ({ page, owner }) => {
   await page.reload()
   await page.getByRole('button', { name: 'Try again' }).waitFor()
   await captureScreen(page, 'pets-error')
+})
+
+test('pet deleted on another device', async ({ page, owner }) => {
+  const pet = await createPet(owner)
+  await openApp(page, owner)
+  await openPetTab(page, 'Profile')
+  await owner.api.DELETE('/pets/{pet_id}', { params: { path: { pet_id: pet.id } } })
+  await page.getByText('This profile was deleted').waitFor()
+  await captureScreen(page, 'pets-deleted')
 })

@@ -51,3 +51,13 @@ test('poster whose photo fails to load', async ({ page, owner }) => {
   await page.getByText('The photo wouldn’t load').waitFor()
   await captureScreen(page, 'posters-photo-failed')
 })
+
+test('poster of a pet that is home', async ({ page, owner }) => {
+  const pet = await createPet(owner)
+  await createLostReport(owner, pet.id, INVERNESS)
+  await openApp(page, owner)
+  await openPoster(page)
+  await owner.api.POST('/pets/{pet_id}/found', { params: { path: { pet_id: pet.id } } })
+  await page.getByText('Biscuit is home').waitFor()
+  await captureScreen(page, 'posters-pet-home')
+})

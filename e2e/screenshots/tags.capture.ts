@@ -1,5 +1,5 @@
 import { LONGEST_NAME } from '../support/artwork'
-import { openApp, pressButton, test } from '../support/fixtures'
+import { fillField, openApp, pressButton, test } from '../support/fixtures'
 import { createPet, openPetTab } from '../support/pets'
 import { signInDemoUser } from '../support/users'
 import { capturePrintedPage, captureSavedImage } from './capture-artwork'
@@ -9,8 +9,22 @@ test('QR tab', async ({ page }) => {
   await openApp(page, await signInDemoUser())
   await openPetTab(page, 'QR')
   await captureScreen(page, 'tags-qr')
+  await page.evaluate(() => localStorage.setItem('preview-photos-denied', 'true'))
+  await pressButton(page, 'Save')
+  await page.getByRole('button', { name: 'Open Settings' }).waitFor()
+  await captureScreen(page, 'tags-save-denied')
   await pressButton(page, 'Regenerate code')
   await captureScreen(page, 'tags-regenerate-dialog')
+})
+
+test('QR tab of a pet created offline', async ({ page, context, owner }) => {
+  await openApp(page, owner)
+  await pressButton(page, 'Add pet')
+  await context.setOffline(true)
+  await fillField(page, 'Name', 'Biscuit')
+  await pressButton(page, 'Save')
+  await page.getByRole('tab', { name: 'QR' }).click()
+  await captureScreen(page, 'tags-pending')
 })
 
 test('tag sheet and tag image', async ({ page }) => {

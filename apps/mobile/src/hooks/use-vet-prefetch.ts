@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 
+import { isPetConfirmed } from '@/lib/pets/apply-operations'
 import { buildRemotePhotoSource } from '@/lib/remote-photo-source'
 import type { Session } from '@/lib/session/session'
 import { isVetOperation } from '@/lib/vet/apply-operations'
@@ -9,7 +10,6 @@ import { useSession } from '@/providers/SessionProvider'
 import type { Services } from '@/services'
 
 import { usePets } from './api/use-pets'
-import { isPetConfirmed } from './api/use-vet'
 import { useIsForeground, useIsOnline } from './use-connectivity'
 import { useQueuedOperations } from './use-outbox'
 import { THUMBNAIL_WIDTH } from './use-photo-source'

@@ -3,7 +3,8 @@ import { formatCount } from './counts'
 export const outboxText = {
   createPet: (name: string) => `Add ${name}`,
   updatePet: 'Edit profile',
-  hidePetDetails: 'Hide details (public until sent)',
+  hidePetDetails: 'Edit profile (old details stay public until sent)',
+  publicUntilSent: 'Saved. What you removed stays public until you’re back online.',
   setCover: 'Change cover photo',
   deletePet: (name: string) => `Delete ${name} (tag works until sent)`,
   uploadPhoto: 'Upload photo',

@@ -1,3 +1,5 @@
+import { formatCount } from './counts'
+
 export const petText = {
   addPet: 'Add pet',
   editPet: (name: string) => `Edit ${name}`,
@@ -6,10 +8,11 @@ export const petText = {
   emptyAction: 'Get started',
   coverPrompt: 'Add a cover photo',
   coverPromptReason: 'It helps a finder recognise your pet.',
-  missingTitle: 'This pet is no longer here',
-  missingMessage: 'Their profile has been deleted.',
+  deletedTitle: 'This profile was deleted',
+  deletedMessage: 'Its photos, vet records and tags went with it.',
+  deletedAction: 'Go to My Pets',
   age: (years: number, months: number) => `${years} y ${months} m`,
-  unreadMessages: (count: number) => (count === 1 ? '1 new message' : `${count} new messages`),
+  unreadMessages: (count: number) => formatCount(count, 'new message'),
   status: { home: 'At home', lost: 'Lost' },
   species: {
     dog: 'Dog',

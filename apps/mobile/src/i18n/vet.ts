@@ -1,3 +1,5 @@
+import { formatCount } from './counts'
+
 export const vetText = {
   types: {
     vaccination: 'Vaccination',
@@ -7,14 +9,14 @@ export const vetText = {
     condition: 'Condition',
   },
   emptyTitle: 'No vet records yet',
-  emptyMessage: 'Keep vaccinations, visits and medication here. They open even with no signal.',
+  emptyMessage: 'Keep vaccinations and visits to hand, even with no signal.',
   addRecord: 'Add record',
   editRecord: 'Edit record',
   addFollowUp: 'Mark as done',
   followUpHint: 'Saving adds a new record. The earlier one stays in the history.',
-  dayCount: (count: number) => (count === 1 ? '1 day' : `${count} days`),
-  monthCount: (count: number) => `${count} months`,
-  yearCount: (count: number) => `${count} years`,
+  dayCount: (count: number) => formatCount(count, 'day'),
+  monthCount: (count: number) => formatCount(count, 'month'),
+  yearCount: (count: number) => formatCount(count, 'year'),
   overdueBy: (duration: string) => `Overdue by ${duration}`,
   dueIn: (duration: string) => `Due in ${duration}`,
   dueToday: 'Due today',

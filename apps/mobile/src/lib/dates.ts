@@ -3,6 +3,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
+// The server's range. A queued date outside it would be rejected after its form has closed.
+export const MIN_CALENDAR_DATE = '1900-01-01'
+export const MAX_CALENDAR_DATE = '2199-12-31'
+
 /** Returns `date` as YYYY-MM-DD in the device's time zone. */
 export function formatCalendarDate(date: Date): string {
   return format(date, 'yyyy-MM-dd')

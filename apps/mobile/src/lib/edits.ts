@@ -1,3 +1,6 @@
+/** The `updatedAt` of a row that the server has not stored yet. */
+export const NEVER_EDITED = new Date(0).toISOString()
+
 /** Never earlier than the row's last edit, so that a slow device clock cannot lose an edit. */
 export function createEditTimestamp(row: { updatedAt: string }): string {
   return new Date(Math.max(Date.now(), Date.parse(row.updatedAt))).toISOString()
@@ -10,4 +13,12 @@ export function pickChangedFields<T extends object>(previous: T, next: T): Parti
     if (JSON.stringify(previous[key]) !== JSON.stringify(next[key])) changes[key] = next[key]
   }
   return changes
+}
+
+export function hasChanges(changes: object): boolean {
+  return Object.keys(changes).length > 0
+}
+
+export function applyEdit<Row>(row: Row, { editedAt, ...fields }: { editedAt: string }): Row {
+  return { ...row, ...fields, updatedAt: editedAt }
 }

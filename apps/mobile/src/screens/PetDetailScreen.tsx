@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { GalleryTab } from '@/components/gallery/GalleryTab'
-import { PetHeader } from '@/components/pets/detail/PetHeader'
-import { PetOverview } from '@/components/pets/detail/PetOverview'
+import { LostActionBar } from '@/components/lost-reports/LostActionBar'
+import { LostStatusCard } from '@/components/lost-reports/LostStatusCard'
+import { CollapsingPetLayout } from '@/components/pets/detail/CollapsingPetLayout'
 import { PetTabs } from '@/components/pets/detail/PetTabs'
+import { ProfileTab } from '@/components/pets/detail/ProfileTab'
 import { PetUnavailable } from '@/components/pets/PetUnavailable'
 import { QrTab } from '@/components/tags/QrTab'
 import { Screen } from '@/components/ui'
@@ -16,16 +18,19 @@ export function PetDetailScreen({ navigation, route }: ScreenProps<'PetDetail'>)
   const pet = usePet(petId)
   if (!pet) return <PetUnavailable />
 
-  const tabs = (
-    <PetTabs selectedTab={tab} onSelect={nextTab => navigation.setParams({ tab: nextTab })} />
-  )
-  if (tab === 'profile') return <PetOverview pet={pet} tabs={tabs} />
   return (
-    <Screen>
-      <PetHeader pet={pet} />
-      {tabs}
-      {tab === 'gallery' && <GalleryTab pet={pet} />}
+    <Screen isEdgeToEdge>
+      <CollapsingPetLayout
+        pet={pet}
+        statusCard={pet.lostReport && <LostStatusCard pet={pet} report={pet.lostReport} />}
+        tabs={
+          <PetTabs selectedTab={tab} onSelect={nextTab => navigation.setParams({ tab: nextTab })} />
+        }
+        content={tab === 'profile' ? <ProfileTab pet={pet} /> : null}
+      />
+      {tab === 'profile' && <LostActionBar pet={pet} />}
       {tab === 'vet' && <VetTab pet={pet} />}
+      {tab === 'gallery' && <GalleryTab pet={pet} />}
       {tab === 'qr' && <QrTab pet={pet} />}
     </Screen>
   )

@@ -7,7 +7,8 @@ import { z } from 'zod'
 import { LegalLinks } from '@/components/account/LegalLinks'
 import { EmailField, PasswordField } from '@/components/auth/AuthFields'
 import { AuthLayout } from '@/components/auth/AuthLayout'
-import { Button, FormError, Text } from '@/components/ui'
+import { Button, Text } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useRequestCode } from '@/hooks/api/use-auth'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { authText } from '@/i18n/auth'
@@ -24,13 +25,10 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
     ),
     defaultValues: { email: route.params.email ?? '', password: '' },
   })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(
-    form,
-    async ({ email, password }) => {
-      await requestCode.mutateAsync({ email })
-      navigation.navigate('VerifyCode', { email, password: hasPassword ? password : undefined })
-    }
-  )
+  const submission = useFormSubmit(form, async ({ email, password }) => {
+    await requestCode.mutateAsync({ email })
+    navigation.navigate('VerifyCode', { email, password: hasPassword ? password : undefined })
+  })
 
   return (
     <AuthLayout {...authText.codeRequest[purpose]}>
@@ -38,7 +36,7 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
         control={form.control}
         name="email"
         returnKeyType={hasPassword ? 'next' : 'send'}
-        onSubmitEditing={hasPassword ? () => form.setFocus('password') : submitForm}
+        onSubmitEditing={hasPassword ? () => form.setFocus('password') : submission.submitForm}
       />
       {hasPassword && (
         <PasswordField
@@ -46,11 +44,10 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
           control={form.control}
           name="password"
           label={purpose === 'signUp' ? authText.password : authText.newPassword}
-          onSubmitEditing={submitForm}
+          onSubmitEditing={submission.submitForm}
         />
       )}
-      <FormError message={formError} />
-      <Button label={authText.sendCode} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} label={authText.sendCode} />
       {purpose === 'signUp' && (
         <Button
           isCompact

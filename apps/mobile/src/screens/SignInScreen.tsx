@@ -6,7 +6,8 @@ import { z } from 'zod'
 
 import { EmailField, PasswordField } from '@/components/auth/AuthFields'
 import { AuthLayout } from '@/components/auth/AuthLayout'
-import { Button, FormError } from '@/components/ui'
+import { Button } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { usePasswordSignIn } from '@/hooks/api/use-auth'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { authText } from '@/i18n/auth'
@@ -23,10 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', password: '' },
   })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(
-    form,
-    usePasswordSignIn().mutateAsync
-  )
+  const submission = useFormSubmit(form, usePasswordSignIn().mutateAsync)
 
   function openCodeRequest(purpose: CodePurpose): void {
     navigation.navigate('RequestCode', { purpose, email: form.getValues('email') })
@@ -43,10 +41,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         control={form.control}
         name="password"
         label={authText.password}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <FormError message={formError} />
-      <Button label={authText.signIn} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} label={authText.signIn} />
       <Button
         variant="tonal"
         icon={Mail}

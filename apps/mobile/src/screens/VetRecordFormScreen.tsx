@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info'
 import type { ReactNode } from 'react'
 
+import { PetUnavailable } from '@/components/pets/PetUnavailable'
 import { Notice, Screen, ScreenHeader } from '@/components/ui'
 import { RecordForm } from '@/components/vet/form/RecordForm'
 import { usePet } from '@/hooks/api/use-pets'
@@ -15,9 +16,10 @@ export function VetRecordFormScreen({
   // `record` is a snapshot, so a change from another device is not taken for the user's own edit.
   const { petId, record, previousRecord } = route.params
   const pet = usePet(petId)
+  if (!pet) return <PetUnavailable />
   return (
     <Screen>
-      <ScreenHeader title={record ? vetText.editRecord : vetText.addRecord} subtitle={pet?.name} />
+      <ScreenHeader title={record ? vetText.editRecord : vetText.addRecord} subtitle={pet.name} />
       <RecordForm
         petId={petId}
         record={record}

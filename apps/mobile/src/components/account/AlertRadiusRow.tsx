@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 
 import { RadiusSlider } from '@/components/places/RadiusSlider'
-import { BottomSheet, Button, FormError, ListRow } from '@/components/ui'
+import { BottomSheet, ListRow } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useUpdateAccount } from '@/hooks/api/use-account'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { accountText } from '@/i18n/account'
-import { commonText } from '@/i18n/common'
 import type { Schemas } from '@/lib/api/types'
 import { formatDistance, type RadiusKm } from '@/lib/distance'
 import { showToast } from '@/store/toast-store'
@@ -21,7 +21,7 @@ function AlertRadiusForm({ alertRadiusKm, onSaved }: AlertRadiusFormProps): Reac
   const updateAccount = useUpdateAccount()
   const form = useForm({ defaultValues: { alertRadiusKm } })
   const { field } = useController({ control: form.control, name: 'alertRadiusKm' })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     await updateAccount.mutateAsync(values)
     showToast(accountText.alertRadiusSaved)
     onSaved()
@@ -34,8 +34,7 @@ function AlertRadiusForm({ alertRadiusKm, onSaved }: AlertRadiusFormProps): Reac
         value={field.value}
         onChange={field.onChange}
       />
-      <FormError message={formError} />
-      <Button label={commonText.save} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} />
     </>
   )
 }

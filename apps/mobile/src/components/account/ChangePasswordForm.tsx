@@ -5,7 +5,8 @@ import { z } from 'zod'
 
 import { PasswordField } from '@/components/auth/AuthFields'
 import { CodeForm } from '@/components/auth/CodeForm'
-import { Button, FormError, Text } from '@/components/ui'
+import { Text } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useChangePassword, useRequestCode } from '@/hooks/api/use-auth'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { accountText } from '@/i18n/account'
@@ -26,9 +27,7 @@ export function ChangePasswordForm({ email, onSaved }: ChangePasswordFormProps):
   const requestCode = useRequestCode()
   const changePassword = useChangePassword()
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: '' } })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, () =>
-    requestCode.mutateAsync({ email })
-  )
+  const submission = useFormSubmit(form, () => requestCode.mutateAsync({ email }))
 
   async function savePassword(body: Schemas['CodeVerificationRequest']): Promise<void> {
     await changePassword.mutateAsync(body)
@@ -52,10 +51,9 @@ export function ChangePasswordForm({ email, onSaved }: ChangePasswordFormProps):
         control={form.control}
         name="password"
         label={authText.newPassword}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <FormError message={formError} />
-      <Button label={authText.sendCode} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} label={authText.sendCode} />
     </>
   )
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 
-import { Button, FormError, FormTextField } from '@/components/ui'
+import { FormTextField } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useUpdateAccount } from '@/hooks/api/use-account'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { accountText } from '@/i18n/account'
-import { commonText } from '@/i18n/common'
 import maxLengths from '@/lib/api/max-lengths.json'
 import { createTextSchema } from '@/lib/validation'
 import { showToast } from '@/store/toast-store'
@@ -27,7 +27,7 @@ interface DisplayNameFormProps {
 export function DisplayNameForm({ displayName, onSaved }: DisplayNameFormProps): ReactNode {
   const updateAccount = useUpdateAccount()
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     await updateAccount.mutateAsync(values)
     showToast(accountText.displayNameSaved)
     onSaved()
@@ -44,10 +44,9 @@ export function DisplayNameForm({ displayName, onSaved }: DisplayNameFormProps):
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <FormError message={formError} />
-      <Button label={commonText.save} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} />
     </>
   )
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 
 import { LocationPicker } from '@/components/places/LocationPicker'
-import { Button, FormError, Notice, Text } from '@/components/ui'
+import { Notice, Text } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useUpdateAccount } from '@/hooks/api/use-account'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { usePushPermission } from '@/hooks/use-push'
@@ -27,7 +28,7 @@ export function HomeAreaForm({ isOptIn, onSaved }: HomeAreaFormProps): ReactNode
     name: 'home',
     rules: { required: accountText.homeAreaRequired },
   })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, async ({ home }) => {
+  const submission = useFormSubmit(form, async ({ home }) => {
     await updateAccount.mutateAsync({
       lostAlertsEnabled: true,
       homeLat: home?.lat,
@@ -48,11 +49,9 @@ export function HomeAreaForm({ isOptIn, onSaved }: HomeAreaFormProps): ReactNode
         onChange={field.onChange}
       />
       <Notice icon={ShieldCheck} tone="success" message={accountText.homeAreaPrivacy} />
-      <FormError message={formError} />
-      <Button
+      <SubmitButton
+        submission={submission}
         label={isOptIn ? accountText.enableLostAlerts : commonText.save}
-        isLoading={isSubmitting}
-        onPress={submitForm}
       />
     </>
   )

@@ -29,11 +29,11 @@ export function ArtworkRenderer({ artwork, onReady }: ArtworkRendererProps): Rea
 
   useEffect(() => {
     const delayMs = photoStatus === 'loading' ? PHOTO_TIMEOUT_MS : DRAW_DELAY_MS
-    const timer = setTimeout(() => {
+    const timeoutId = setTimeout(() => {
       const view = viewRef.current
       if (view) onReady({ view, isPhotoOmitted: photoStatus !== 'loaded' })
     }, delayMs)
-    return () => clearTimeout(timer)
+    return () => clearTimeout(timeoutId)
   }, [onReady, photoStatus])
 
   return (

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { z } from 'zod'
 
-import { Button, FormError, FormTextField } from '@/components/ui'
+import { Button, FormTextField } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useRequestCode } from '@/hooks/api/use-auth'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { authText } from '@/i18n/auth'
@@ -33,7 +34,7 @@ export function CodeForm({ email, newPassword, onSubmit }: CodeFormProps): React
     ),
     defaultValues: { code: '', password: newPassword ?? '' },
   })
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, ({ code, password }) =>
+  const submission = useFormSubmit(form, ({ code, password }) =>
     onSubmit({ email, code, password: password || undefined })
   )
   const { errors, dirtyFields } = form.formState
@@ -57,7 +58,7 @@ export function CodeForm({ email, newPassword, onSubmit }: CodeFormProps): React
         inputMode="numeric"
         autoComplete="one-time-code"
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
         contentStyle={styles.code}
       />
       {isPasswordShown && (
@@ -66,11 +67,10 @@ export function CodeForm({ email, newPassword, onSubmit }: CodeFormProps): React
           control={form.control}
           name="password"
           label={authText.newPassword}
-          onSubmitEditing={submitForm}
+          onSubmitEditing={submission.submitForm}
         />
       )}
-      <FormError message={formError} />
-      <Button label={authText.confirmCode} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} label={authText.confirmCode} />
       <Button
         isCompact
         variant="text"

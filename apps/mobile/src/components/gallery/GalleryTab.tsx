@@ -1,7 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import Camera from 'lucide-react-native/icons/camera'
+import Images from 'lucide-react-native/icons/images'
 import { useRef, useState, type ReactNode } from 'react'
 
+import { TabEmptyState } from '@/components/pets/detail/TabEmptyState'
 import { PhotoPickerSheet } from '@/components/photos/PhotoPickerSheet'
 import { FloatingButton } from '@/components/ui/FloatingButton'
 import { MAX_PHOTO_COUNT, useAddPhotos, useGallery } from '@/hooks/api/use-photos'
@@ -46,6 +48,13 @@ export function GalleryTab({ pet }: { pet: Pet }): ReactNode {
   }
   // Ordering a partial list would put its photos ahead of all the others.
   const startReorder = gallery.isLoaded && photos.length > 1 ? setReorderStartIndex : undefined
+  const isEmpty = photos.length === 0 && (gallery.isLoaded || gallery.error !== null)
+  const addButton = {
+    icon: Camera,
+    label: galleryText.addPhotos,
+    isLoading: addPhotos.isPending,
+    onPress: openPicker,
+  }
   return (
     <>
       {gallery.photos.length > 0 && (
@@ -63,14 +72,19 @@ export function GalleryTab({ pet }: { pet: Pet }): ReactNode {
         gallery={gallery}
         album={album}
         photos={photos}
+        emptyState={
+          <TabEmptyState
+            icon={Images}
+            title={galleryText.emptyTitle}
+            message={galleryText.emptyMessage(pet.name)}
+            error={gallery.isLoaded ? null : gallery.error}
+            onRetry={gallery.refetch}
+            addButton={addButton}
+          />
+        }
         onReorder={startReorder}
       />
-      <FloatingButton
-        icon={Camera}
-        label={galleryText.addPhotos}
-        isLoading={addPhotos.isPending}
-        onPress={openPicker}
-      />
+      {!isEmpty && <FloatingButton {...addButton} />}
       {isPickerOpen && (
         <PhotoPickerSheet
           title={album ? galleryText.addToAlbum(album) : galleryText.addPhotos}

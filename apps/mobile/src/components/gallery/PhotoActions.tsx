@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon, PressableScale, Text } from '@/components/ui'
 import type { Gallery } from '@/hooks/api/use-photos'
+import { useIsOnline } from '@/hooks/use-connectivity'
 import { useUploadEntry } from '@/hooks/use-outbox'
 import { galleryText } from '@/i18n/gallery'
 import { outboxText } from '@/i18n/outbox'
@@ -57,6 +58,7 @@ interface PhotoActionsProps {
 export function PhotoActions({ pet, gallery, photo, onEdit }: PhotoActionsProps): ReactNode {
   const { outbox } = useSession()
   const upload = useUploadEntry(photo.id)
+  const isOnline = useIsOnline()
   const isCover = photo.id === pet.coverPhotoId
 
   async function setCover(): Promise<void> {
@@ -71,8 +73,9 @@ export function PhotoActions({ pet, gallery, photo, onEdit }: PhotoActionsProps)
   }
 
   async function deletePhoto(): Promise<void> {
-    if (await requestConfirmation(galleryText.deleteDialog(isCover)))
-      await outbox.enqueueOperations(buildDeleteOperations(pet, photo.id))
+    if (!(await requestConfirmation(galleryText.deleteDialog(isCover)))) return
+    await outbox.enqueueOperations(buildDeleteOperations(pet, photo.id))
+    if (isCover && !isOnline) showToast(outboxText.publicUntilSent, 'warning')
   }
 
   return (

@@ -4,7 +4,8 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { z } from 'zod'
 
-import { BottomSheet, Button, Chip, FormError, FormTextField } from '@/components/ui'
+import { BottomSheet, Chip, FormTextField } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { commonText } from '@/i18n/common'
 import { galleryText } from '@/i18n/gallery'
@@ -67,7 +68,7 @@ export function PhotoDetailsSheet({
     defaultValues: { caption: photo.caption ?? '', album: photo.album ?? '' },
   })
   const { isDirty } = form.formState
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     const details = { caption: values.caption || null, album: resolveAlbum(albums, values.album) }
     await outbox.enqueueOperations(buildDetailsOperations(pet, photo, details))
     onClose()
@@ -86,11 +87,10 @@ export function PhotoDetailsSheet({
         label={galleryText.album}
         placeholder={galleryText.albumPlaceholder}
         returnKeyType="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       {albums.length > 0 && <AlbumSuggestions form={form} albums={albums} />}
-      <FormError message={formError} />
-      <Button label={commonText.save} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} />
     </BottomSheet>
   )
 }

@@ -1,16 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import Images from 'lucide-react-native/icons/images'
-import { useState, type ReactNode, type Ref } from 'react'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { View } from 'react-native'
 
-import { EmptyState, ErrorState, Notice, PressableScale } from '@/components/ui'
+import { Notice, PressableScale } from '@/components/ui'
 import { useFloatingButtonPadding } from '@/components/ui/FloatingButton'
 import type { Gallery } from '@/hooks/api/use-photos'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { galleryText } from '@/i18n/gallery'
 import type { Pet } from '@/lib/api/types'
 import type { Photo } from '@/lib/photos/apply-operations'
-import { layout } from '@/theme'
 
 import { GallerySkeleton } from './GallerySkeleton'
 import { GalleryViewer, type ViewerSelection } from './GalleryViewer'
@@ -43,6 +42,7 @@ interface PhotoGridProps {
   album: string | undefined
   /** The gallery's photos that are in `album`. */
   photos: Photo[]
+  emptyState: ReactElement
   onReorder?: (index: number) => void
 }
 
@@ -52,6 +52,7 @@ export function PhotoGrid({
   gallery,
   album,
   photos,
+  emptyState,
   onReorder,
 }: PhotoGridProps): ReactNode {
   const { isLoaded, error, refetch } = gallery
@@ -60,21 +61,6 @@ export function PhotoGrid({
   const [selection, setSelection] = useState<ViewerSelection | null>(null)
 
   if (photos.length === 0 && !isLoaded && !error) return <GallerySkeleton />
-  if (photos.length === 0) {
-    return (
-      <View style={[layout.fill, buttonPadding]}>
-        {isLoaded ? (
-          <EmptyState
-            icon={Images}
-            title={galleryText.emptyTitle}
-            message={galleryText.emptyMessage(pet.name)}
-          />
-        ) : (
-          <ErrorState error={error} onRetry={refetch} />
-        )}
-      </View>
-    )
-  }
   return (
     <>
       <FlashList
@@ -86,8 +72,9 @@ export function PhotoGrid({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...gridStyles.grid, ...buttonPadding }}
         refreshControl={refreshControl}
+        ListEmptyComponent={emptyState}
         ListHeaderComponent={
-          !isLoaded && error ? (
+          photos.length > 0 && !isLoaded && error ? (
             <View style={gridStyles.cell}>
               <Notice icon={Images} message={galleryText.partialList} />
             </View>

@@ -62,7 +62,7 @@ export function ReorderView({
       .catch(showErrorToast)
   }
 
-  function turnPage(offset: number): void {
+  function changePage(offset: number): void {
     setPageIndex((pageIndex + offset + pageCount) % pageCount)
   }
 
@@ -78,7 +78,7 @@ export function ReorderView({
               icon={ChevronLeft}
               label={galleryText.previousPage}
               variant="outlined"
-              onPress={() => turnPage(-1)}
+              onPress={() => changePage(-1)}
             />
             <Text aria-live="polite" variant="label" align="center" style={layout.fill}>
               {galleryText.pageRange(startIndex, endIndex, photos.length)}
@@ -87,7 +87,7 @@ export function ReorderView({
               icon={ChevronRight}
               label={galleryText.nextPage}
               variant="outlined"
-              onPress={() => turnPage(1)}
+              onPress={() => changePage(1)}
             />
           </View>
         )}

@@ -11,6 +11,7 @@ import { useIsOnline } from '@/hooks/use-connectivity'
 import { outboxText } from '@/i18n/outbox'
 import { getHandler } from '@/lib/outbox/operations'
 import type { OutboxEntry } from '@/lib/outbox/types'
+import { discardWithAttachments } from '@/lib/vet/unused-attachments'
 import { useSession } from '@/providers/SessionProvider'
 import { requestConfirmation } from '@/store/confirmation-store'
 import { showErrorToast } from '@/store/toast-store'
@@ -44,7 +45,7 @@ export function OutboxRow({ entry, petName }: OutboxRowProps): ReactNode {
   }
 
   function discardEntry(): void {
-    outbox.discardEntry(entry).catch(showErrorToast)
+    discardWithAttachments(outbox, entry.sequence).catch(showErrorToast)
   }
 
   return (

@@ -36,6 +36,7 @@ export function PhotoPickerSheet({
       onClose()
     },
   })
+  const pendingOrigin = picker.isPending ? picker.variables : null
   const isDenied = picker.error instanceof PermissionDeniedError
 
   return (
@@ -48,11 +49,13 @@ export function PhotoPickerSheet({
         <ListRow
           icon={Camera}
           label={photoText.origins.camera}
+          isLoading={pendingOrigin === 'camera'}
           onPress={() => picker.mutate('camera')}
         />
         <ListRow
           icon={Images}
           label={photoText.origins.library}
+          isLoading={pendingOrigin === 'library'}
           onPress={() => picker.mutate('library')}
         />
         {children}

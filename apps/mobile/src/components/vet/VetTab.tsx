@@ -3,7 +3,8 @@ import Plus from 'lucide-react-native/icons/plus'
 import Syringe from 'lucide-react-native/icons/syringe'
 import type { ReactNode } from 'react'
 
-import { EmptyState, ErrorState, Skeleton } from '@/components/ui'
+import { TabEmptyState } from '@/components/pets/detail/TabEmptyState'
+import { Skeleton } from '@/components/ui'
 import { FloatingButton } from '@/components/ui/FloatingButton'
 import { useVetInfo, useVetRecords } from '@/hooks/api/use-vet'
 import { vetText } from '@/i18n/vet'
@@ -12,41 +13,44 @@ import type { Pet } from '@/lib/api/types'
 import { ClinicCard } from './ClinicCard'
 import { RecordList } from './RecordList'
 
-function VetContent({ pet }: { pet: Pet }): ReactNode {
-  const vetInfo = useVetInfo(pet)
-  const records = useVetRecords(pet)
-
-  function refetchVetData(): Promise<unknown> {
-    return Promise.all([vetInfo.refetch(), records.refetch()])
-  }
-
-  if (!records.data && !records.error) return <Skeleton shape="disc" count={4} />
-  return (
-    <RecordList
-      records={records.data ?? []}
-      header={vetInfo.data && <ClinicCard vetInfo={vetInfo.data} />}
-      emptyState={
-        records.data ? (
-          <EmptyState icon={Syringe} title={vetText.emptyTitle} message={vetText.emptyMessage} />
-        ) : (
-          <ErrorState error={records.error} onRetry={refetchVetData} />
-        )
-      }
-      onRefresh={refetchVetData}
-    />
-  )
-}
-
 export function VetTab({ pet }: { pet: Pet }): ReactNode {
   const navigation = useNavigation()
+  const vetInfo = useVetInfo(pet)
+  const { data: records, error, refetch } = useVetRecords(pet)
+  const isLoading = !records && !error
+  const isEmpty = !isLoading && !records?.length
+  const addButton = {
+    icon: Plus,
+    label: vetText.addRecord,
+    onPress: () => navigation.navigate('VetRecordForm', { petId: pet.id }),
+  }
+
+  function refetchVetData(): Promise<unknown> {
+    return Promise.all([vetInfo.refetch(), refetch()])
+  }
+
   return (
     <>
-      <VetContent pet={pet} />
-      <FloatingButton
-        icon={Plus}
-        label={vetText.addRecord}
-        onPress={() => navigation.navigate('VetRecordForm', { petId: pet.id })}
-      />
+      {isLoading ? (
+        <Skeleton shape="disc" count={4} />
+      ) : (
+        <RecordList
+          records={records ?? []}
+          header={vetInfo.data && <ClinicCard vetInfo={vetInfo.data} />}
+          emptyState={
+            <TabEmptyState
+              icon={Syringe}
+              title={vetText.emptyTitle}
+              message={vetText.emptyMessage}
+              error={records ? null : error}
+              onRetry={refetchVetData}
+              addButton={addButton}
+            />
+          }
+          onRefresh={refetchVetData}
+        />
+      )}
+      {!isEmpty && <FloatingButton {...addButton} />}
     </>
   )
 }

@@ -38,8 +38,15 @@ export function usePet(petId: string | undefined): Pet | undefined {
   return usePets().pets?.find(pet => pet.id === petId)
 }
 
-/** Queues the form's changes to `pet`, or a new pet. The result is the pet's id. */
-export function useSavePet(pet: Pet | undefined): UseMutationResult<string, Error, PetFormValues> {
+interface SaveResult {
+  petId: string
+  hidesPublicDetails: boolean
+}
+
+/** Queues the form's changes to `pet`, or a new pet. */
+export function useSavePet(
+  pet: Pet | undefined
+): UseMutationResult<SaveResult, Error, PetFormValues> {
   const { photoFiles } = useServices()
   const { outbox, userId } = useSession()
   const [petId] = useState(() => pet?.id ?? generateId())
@@ -47,8 +54,12 @@ export function useSavePet(pet: Pet | undefined): UseMutationResult<string, Erro
     mutationFn: async values => {
       const { cover } = values
       if (cover?.pickedPhoto) await photoFiles.storePhoto(userId, cover.photoId, cover.pickedPhoto)
-      await outbox.enqueueOperations(buildSaveOperations(petId, pet, values))
-      return petId
+      const operations = buildSaveOperations(petId, pet, values)
+      await outbox.enqueueOperations(operations)
+      const hidesPublicDetails = operations.some(
+        operation => operation.type === 'updatePet' && operation.hidesPublicDetails
+      )
+      return { petId, hidesPublicDetails }
     },
   })
 }

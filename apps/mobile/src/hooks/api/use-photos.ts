@@ -6,6 +6,7 @@ import { galleryText } from '@/i18n/gallery'
 import { getErrorMessage } from '@/lib/api/errors'
 import type { Pet } from '@/lib/api/types'
 import { generateId } from '@/lib/ids'
+import { isPetConfirmed } from '@/lib/pets/apply-operations'
 import {
   applyPhotoOperations,
   listPhotoOperations,
@@ -32,11 +33,10 @@ export interface Gallery {
 /** Returns the pet's cached gallery with the queued changes applied. */
 export function useGallery(pet: Pet): Gallery {
   const { api } = useSession()
-  const isPetOnServer = pet.tag !== null
   const operations = useOutboxState(({ entries }) => listPhotoOperations(entries, pet.id))
   const { data, error, refetch } = useQuery({
     ...buildPhotosQuery(api, pet.id),
-    enabled: isPetOnServer,
+    enabled: isPetConfirmed(pet),
   })
   const content = useMemo(() => {
     const allPhotos = applyPhotoOperations(data ?? [], operations)
@@ -45,7 +45,7 @@ export function useGallery(pet: Pet): Gallery {
       remainingCount: MAX_PHOTO_COUNT - allPhotos.length,
     }
   }, [data, operations])
-  return { ...content, isLoaded: data !== undefined || !isPetOnServer, error, refetch }
+  return { ...content, isLoaded: data !== undefined || !isPetConfirmed(pet), error, refetch }
 }
 
 /** Queues each photo as soon as it is resized. A photo that fails does not stop the others. */

@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/use-today'
 import type { Pet } from '@/lib/api/types'
 import { generateId } from '@/lib/ids'
 import type { VetOperation } from '@/lib/outbox/vet-operations'
+import { isPetConfirmed } from '@/lib/pets/apply-operations'
 import {
   applyRecordOperations,
   applyVetInfoOperations,
@@ -28,10 +29,6 @@ interface VetQueryResult<Data> {
   refetch: () => Promise<unknown>
 }
 
-export function isPetConfirmed(pet: Pet): boolean {
-  return pet.tag !== null
-}
-
 function useVetOperations(petId: string): VetOperation[] {
   return useQueuedOperations(
     (operation): operation is VetOperation => operation.petId === petId && isVetOperation(operation)
@@ -43,7 +40,7 @@ export function useVetInfo(pet: Pet): VetQueryResult<VetInfo> {
   const operations = useVetOperations(pet.id)
   const enabled = isPetConfirmed(pet)
   const { data, error, refetch } = useQuery({ ...buildVetInfoQuery(api, pet.id), enabled })
-  const isUnknown = enabled && !data && operations.length === 0
+  const isUnknown = enabled && !data && !operations.some(({ type }) => type === 'updateVetInfo')
   const vetInfo = applyVetInfoOperations(data ?? buildEmptyVetInfo(pet.id), operations)
   return { data: isUnknown ? undefined : vetInfo, error, refetch }
 }

@@ -12,7 +12,12 @@ type ServerPet = Schemas['PetResponse']
 
 export type PetOperation =
   | { type: 'createPet'; petId: string; body: Required<Schemas['PetCreateRequest']> }
-  | { type: 'updatePet'; petId: string; body: Schemas['PetUpdateRequest'] }
+  | {
+      type: 'updatePet'
+      petId: string
+      body: Schemas['PetUpdateRequest']
+      hidesPublicDetails?: boolean
+    }
   | { type: 'deletePet'; petId: string; petName: string }
 
 export function cachePet(cache: PersistedCache, pet: ServerPet): Promise<void> {
@@ -32,9 +37,8 @@ export const petHandlers: HandlersByType<PetOperation> = {
       const request = api.PATCH('/pets/{pet_id}', { params: { path: { pet_id: petId } }, body })
       await cachePet(cache, await getResponseData(request))
     },
-    describeOperation: ({ body }) => {
-      const hidesField = Object.values(body.publicFieldChanges ?? {}).includes(false)
-      if (hidesField || body.coverPhotoId === null) return outboxText.hidePetDetails
+    describeOperation: ({ body, hidesPublicDetails }) => {
+      if (hidesPublicDetails) return outboxText.hidePetDetails
       return body.coverPhotoId ? outboxText.setCover : outboxText.updatePet
     },
     getRequiredIds: ({ body }) => [body.coverPhotoId],

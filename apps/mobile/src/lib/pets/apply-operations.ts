@@ -1,11 +1,15 @@
 import type { Pet, Schemas } from '@/lib/api/types'
+import { applyEdit, NEVER_EDITED } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import { petHandlers, type PetOperation } from '@/lib/outbox/pet-operations'
 import { removeRow, updateRow } from '@/lib/rows'
 
 import { PUBLIC_FIELDS } from './public-fields'
 
-const NEVER_EDITED = new Date(0).toISOString()
+/** Only the server creates tags, so a pet without one is still queued. */
+export function isPetConfirmed(pet: Pet): boolean {
+  return pet.tag !== null
+}
 
 export function isPetOperation(operation: Operation): operation is PetOperation {
   return operation.type in petHandlers
@@ -24,11 +28,11 @@ export function buildUnconfirmedPet(body: Required<Schemas['PetCreateRequest']>)
 }
 
 export function applyPetEdit(pet: Pet, body: Schemas['PetUpdateRequest']): Pet {
-  const { editedAt, publicFieldChanges = {}, ...fields } = body
+  const { publicFieldChanges = {}, ...edit } = body
   const publicFields = PUBLIC_FIELDS.filter(
     field => publicFieldChanges[field] ?? pet.publicFields.includes(field)
   )
-  return { ...pet, ...fields, publicFields, updatedAt: editedAt }
+  return applyEdit({ ...pet, publicFields }, edit)
 }
 
 function applyPetOperation(pets: Pet[], operation: PetOperation): Pet[] {

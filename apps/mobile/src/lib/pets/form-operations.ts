@@ -1,11 +1,11 @@
 import type { Pet, Schemas } from '@/lib/api/types'
 import { getToday } from '@/lib/dates'
-import { createEditTimestamp, pickChangedFields } from '@/lib/edits'
+import { createEditTimestamp, hasChanges, pickChangedFields } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 
-import { buildUnconfirmedPet } from './apply-operations'
+import { applyPetEdit, buildUnconfirmedPet } from './apply-operations'
 import { buildFormValues, parseEstimateMonths, type PetFormValues } from './form-values'
-import { PUBLIC_FIELDS } from './public-fields'
+import { hidesPublicDetails, PUBLIC_FIELDS } from './public-fields'
 
 type AgeFields = Pick<Pet, 'birthDate' | 'ageEstimateMonths' | 'ageEstimatedOn'>
 type ProfileFields = Omit<
@@ -42,28 +42,33 @@ function buildVisibility({ publicFields }: PetFormValues): Record<string, boolea
   return Object.fromEntries(PUBLIC_FIELDS.map(field => [field, publicFields.includes(field)]))
 }
 
-function hasKeys(object: object): boolean {
-  return Object.keys(object).length > 0
+function isAgeChanged(previous: PetFormValues, next: PetFormValues): boolean {
+  const nextAge = buildAgeFields(next)
+  const isEmpty = nextAge.birthDate === null && nextAge.ageEstimateMonths === null
+  // Selecting the other age mode and leaving it empty must not erase the stored age.
+  if (isEmpty && previous.ageMode !== next.ageMode) return false
+  return hasChanges(pickChangedFields(buildAgeFields(previous), nextAge))
 }
 
 function collectChanges(previous: PetFormValues, next: PetFormValues): PetChanges {
-  const ageChanges = pickChangedFields(buildAgeFields(previous), buildAgeFields(next))
   const visibilityChanges = pickChangedFields(buildVisibility(previous), buildVisibility(next))
   return {
     ...pickChangedFields(buildProfileFields(previous), buildProfileFields(next)),
     // The age fields only make sense together, so a change to one sends all three.
-    ...(hasKeys(ageChanges) && buildAgeFields(next)),
-    ...(hasKeys(visibilityChanges) && {
+    ...(isAgeChanged(previous, next) && buildAgeFields(next)),
+    ...(hasChanges(visibilityChanges) && {
       publicFieldChanges: visibilityChanges as Record<string, boolean>,
     }),
   }
 }
 
 export function buildPetUpdate(pet: Pet, changes: PetChanges): Operation {
+  const body = { ...changes, editedAt: createEditTimestamp(pet) }
   return {
     type: 'updatePet',
     petId: pet.id,
-    body: { ...changes, editedAt: createEditTimestamp(pet) },
+    body,
+    hidesPublicDetails: hidesPublicDetails(pet, applyPetEdit(pet, body)),
   }
 }
 
@@ -74,7 +79,13 @@ function buildCoverOperations(pet: Pet, cover: PetFormValues['cover']): Operatio
   const update = buildPetUpdate(pet, { coverPhotoId })
   if (!cover?.pickedPhoto) return [update]
   return [
-    { type: 'uploadPhoto', petId: pet.id, photoId: cover.photoId, photoType: 'gallery' },
+    {
+      type: 'uploadPhoto',
+      petId: pet.id,
+      photoId: cover.photoId,
+      photoType: 'gallery',
+      takenAt: cover.pickedPhoto.takenAt,
+    },
     update,
   ]
 }
@@ -99,6 +110,6 @@ export function buildSaveOperations(
     ]
   }
   const changes = collectChanges(buildFormValues(pet), values)
-  const updates = hasKeys(changes) ? [buildPetUpdate(pet, changes)] : []
+  const updates = hasChanges(changes) ? [buildPetUpdate(pet, changes)] : []
   return [...updates, ...buildCoverOperations(pet, values.cover)]
 }

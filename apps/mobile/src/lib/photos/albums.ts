@@ -1,8 +1,6 @@
-const MAX_SUGGESTION_COUNT = 8
+import { normalizeName } from '@/lib/normalize-name'
 
-function normalizeName(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase()
-}
+const MAX_SUGGESTION_COUNT = 8
 
 /** Returns the albums in the order of their first photos. */
 export function listAlbums(photos: { album: string | null }[]): string[] {

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/types'
+import { applyEdit, NEVER_EDITED } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import { photoHandlers, type PhotoOperation } from '@/lib/outbox/photo-operations'
 import type { OutboxEntry } from '@/lib/outbox/types'
@@ -35,7 +36,7 @@ function buildUnconfirmedPhoto(upload: Extract<PhotoOperation, { type: 'uploadPh
     caption: null,
     album: upload.album ?? null,
     takenAt: upload.takenAt ?? null,
-    updatedAt: new Date(0).toISOString(),
+    updatedAt: NEVER_EDITED,
   }
 }
 
@@ -49,9 +50,8 @@ export function applyPhotoOperations(photos: Photo[], operations: PhotoOperation
           photosById.set(operation.photoId, buildUnconfirmedPhoto(operation))
         break
       case 'updatePhoto': {
-        const { editedAt, ...fields } = operation.body
         const photo = photosById.get(operation.photoId)
-        if (photo) photosById.set(photo.id, { ...photo, ...fields, updatedAt: editedAt })
+        if (photo) photosById.set(photo.id, applyEdit(photo, operation.body))
         break
       }
       case 'deletePhoto':

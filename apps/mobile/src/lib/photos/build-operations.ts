@@ -1,5 +1,5 @@
 import type { Pet } from '@/lib/api/types'
-import { createEditTimestamp, pickChangedFields } from '@/lib/edits'
+import { createEditTimestamp, hasChanges, pickChangedFields } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import { buildPetUpdate } from '@/lib/pets/form-operations'
 
@@ -9,7 +9,7 @@ type PhotoDetails = Pick<Photo, 'caption' | 'album'>
 
 export function buildDetailsOperations(pet: Pet, photo: Photo, details: PhotoDetails): Operation[] {
   const changes = pickChangedFields<PhotoDetails>(photo, details)
-  if (Object.keys(changes).length === 0) return []
+  if (!hasChanges(changes)) return []
   const body = { ...changes, editedAt: createEditTimestamp(photo) }
   return [{ type: 'updatePhoto', petId: pet.id, photoId: photo.id, body }]
 }

@@ -1,3 +1,4 @@
+import { applyEdit, NEVER_EDITED } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import { vetHandlers, type NewVetRecord, type VetOperation } from '@/lib/outbox/vet-operations'
 import { removeRow, updateRow } from '@/lib/rows'
@@ -9,7 +10,7 @@ export function isVetOperation(operation: Operation): operation is VetOperation 
 }
 
 export function buildEmptyVetInfo(petId: string): VetInfo {
-  return { petId, clinicName: null, clinicPhone: null, updatedAt: new Date(0).toISOString() }
+  return { petId, clinicName: null, clinicPhone: null, updatedAt: NEVER_EDITED }
 }
 
 export function buildUnconfirmedRecord(
@@ -20,14 +21,10 @@ export function buildUnconfirmedRecord(
   return { ...body, petId, attachmentPhotoId: null, createdAt, updatedAt: createdAt }
 }
 
-export function applyVetEdit<Row>(row: Row, { editedAt, ...fields }: { editedAt: string }): Row {
-  return { ...row, ...fields, updatedAt: editedAt }
-}
-
 export function applyVetInfoOperations(vetInfo: VetInfo, operations: VetOperation[]): VetInfo {
   return operations
     .filter(operation => operation.type === 'updateVetInfo')
-    .reduce((row, { body }) => applyVetEdit(row, body), vetInfo)
+    .reduce((row, { body }) => applyEdit(row, body), vetInfo)
 }
 
 function applyRecordOperation(records: VetRecord[], operation: VetOperation): VetRecord[] {
@@ -38,7 +35,7 @@ function applyRecordOperation(records: VetRecord[], operation: VetOperation): Ve
         ? records
         : [buildUnconfirmedRecord(operation.petId, operation.body, operation.createdAt), ...records]
     case 'updateVetRecord':
-      return updateRow(records, operation.recordId, row => applyVetEdit(row, operation.body))
+      return updateRow(records, operation.recordId, row => applyEdit(row, operation.body))
     case 'deleteVetRecord':
       return removeRow(records, operation.recordId)
     case 'updateVetInfo':

@@ -2,11 +2,11 @@ import { z } from 'zod'
 
 import { vetText } from '@/i18n/vet'
 import maxLengths from '@/lib/api/max-lengths.json'
-import { createEditTimestamp, pickChangedFields } from '@/lib/edits'
+import { createEditTimestamp, hasChanges, pickChangedFields } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
+import { buildPhoneUrl } from '@/lib/phone-url'
 import { createTextSchema } from '@/lib/validation'
 
-import { buildPhoneUrl } from '@/lib/phone-url'
 import type { VetInfo } from './types'
 
 export const clinicFormSchema = z.object({
@@ -25,7 +25,7 @@ export function buildClinicOperations(vetInfo: VetInfo, values: ClinicFormValues
     clinicName: values.clinicName || null,
     clinicPhone: values.clinicPhone || null,
   })
-  if (Object.keys(changes).length === 0) return []
+  if (!hasChanges(changes)) return []
   const body = { ...changes, editedAt: createEditTimestamp(vetInfo) }
   return [{ type: 'updateVetInfo', petId: vetInfo.petId, body }]
 }

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO'
 
 import { vetText } from '@/i18n/vet'
 import { countDaysBetween, formatMediumDate } from '@/lib/dates'
+import { normalizeName } from '@/lib/normalize-name'
 
 import type { VetRecord } from './types'
 
@@ -39,7 +40,7 @@ function computeDueStatus(nextDue: string, today: string): DueStatus {
 
 /** The server's reminder job compares titles in the same way. */
 function getSeriesKey({ type, title }: VetRecord): string {
-  return `${type}:${title.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ')}`
+  return `${type}:${normalizeName(title)}`
 }
 
 /** `records` must be sorted newest first. */

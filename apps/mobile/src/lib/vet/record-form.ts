@@ -4,16 +4,21 @@ import { z } from 'zod'
 
 import { vetText } from '@/i18n/vet'
 import maxLengths from '@/lib/api/max-lengths.json'
-import { addToCalendarDate, countDaysBetween, getToday } from '@/lib/dates'
+import {
+  addToCalendarDate,
+  countDaysBetween,
+  getToday,
+  MAX_CALENDAR_DATE,
+  MIN_CALENDAR_DATE,
+} from '@/lib/dates'
 import { createTextSchema } from '@/lib/validation'
 import type { PickedPhoto } from '@/services/photos'
 
 import { VET_RECORD_TYPES, type VetRecord } from './types'
 
-// The server's range. A date outside it would be rejected after the form has closed.
 const calendarDateSchema = z
   .string()
-  .refine(date => date >= '1900-01-01' && date < '2200-01-01', vetText.invalidYear)
+  .refine(date => date >= MIN_CALENDAR_DATE && date <= MAX_CALENDAR_DATE, vetText.invalidYear)
 
 export const recordFormSchema = z.object({
   type: z.enum(VET_RECORD_TYPES),

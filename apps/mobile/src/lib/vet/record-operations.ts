@@ -1,5 +1,5 @@
 import type { Schemas } from '@/lib/api/types'
-import { createEditTimestamp, pickChangedFields } from '@/lib/edits'
+import { createEditTimestamp, hasChanges, pickChangedFields } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import type { NewVetRecord } from '@/lib/outbox/vet-operations'
 
@@ -51,6 +51,6 @@ export function buildCreateOperations(
 /** `record` is the record as it was when the form opened. */
 export function buildEditOperations(record: VetRecord, values: RecordFormValues): Operation[] {
   const changes = pickChangedFields<RecordFields>(record, buildRecordFields(values))
-  const updates = Object.keys(changes).length > 0 ? [buildUpdate(record, changes)] : []
+  const updates = hasChanges(changes) ? [buildUpdate(record, changes)] : []
   return [...updates, ...buildAttachmentOperations(record, values.attachment)]
 }

@@ -82,6 +82,21 @@ describe('a new record with an attachment', () => {
     expect(screen.getByRole('button', { name: 'Rabies' })).toBeOnTheScreen()
   })
 
+  test.each(['Add vet record “Rabies”', 'Attach photo to “Rabies”'])(
+    'leaves no photo on the server if %s is discarded',
+    async description => {
+      await setOnline(false)
+      await pressButton('Save')
+      await pressButton(/3 changes/)
+
+      await pressButton(`Discard: ${description}`)
+      await pressButton('Discard change')
+      await setOnline(true)
+
+      expect(tables.photos.size).toBe(0)
+    }
+  )
+
   test('has its photo cached after the upload', async () => {
     await pressButton('Save')
 

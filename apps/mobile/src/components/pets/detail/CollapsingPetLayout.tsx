@@ -1,86 +1,80 @@
-import { useState, type ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import Animated, {
-  interpolate,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { scheduleOnRN } from 'react-native-worklets'
 
 import { SCREEN_HEADER_HEIGHT } from '@/components/ui/ScreenHeader'
 import type { Pet } from '@/lib/api/types'
-import { spacing } from '@/theme'
+import { layout, spacing } from '@/theme'
 
 import { PetHeader } from './PetHeader'
 import { PetHeroPhoto, PetHeroSummary } from './PetHero'
+import { useHeaderCollapse } from './use-header-collapse'
 
-// Fractions of the window's height. A lost pet's status needs the room more than its photo.
-const HERO_HEIGHT_RATIOS = { home: 0.28, lost: 0.21 }
-const FADE_DISTANCE = 64
-const TABS_CHILD_INDEX = 2
+// Fractions of the window's height. A lost pet's status card needs the space more than its photo.
+const COLLAPSE_DISTANCE_RATIOS = { home: 0.28, lost: 0.21 }
+const TABS_CHILD_INDEX = 1
 
 interface CollapsingPetLayoutProps {
   pet: Pet
   /** Shown between the photo and the tabs. */
-  summary?: ReactNode
+  statusCard: ReactNode
   tabs: ReactNode
-  children: ReactNode
+  /** Scrolls with the header. If null, the header collapses and the layout ends at the tabs. */
+  content: ReactElement | null
 }
 
-/** A photo header that shrinks into PetHeader on scroll, with the tabs sticking below it. */
+/** A photo header that shrinks into PetHeader, with the tabs sticking below it. */
 export function CollapsingPetLayout({
   pet,
-  summary,
+  statusCard,
   tabs,
-  children,
+  content,
 }: CollapsingPetLayoutProps): ReactNode {
   const insets = useSafeAreaInsets()
-  const collapseDistance = useWindowDimensions().height * HERO_HEIGHT_RATIOS[pet.status]
-  const photoHeight = insets.top + SCREEN_HEADER_HEIGHT + collapseDistance
-  const scrollY = useSharedValue(0)
-  const [isCollapsed, setIsCollapsed] = useState(false)
-
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollY.value = contentOffset.y
-    scheduleOnRN(setIsCollapsed, contentOffset.y > collapseDistance - FADE_DISTANCE / 2)
-  })
-  const photoStyle = useAnimatedStyle(() => ({
-    height: Math.max(0, photoHeight - scrollY.value),
-    opacity: interpolate(collapseDistance - scrollY.value, [0, FADE_DISTANCE], [0, 1], 'clamp'),
-  }))
-  const summaryStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      collapseDistance - scrollY.value,
-      [FADE_DISTANCE, 1.5 * FADE_DISTANCE],
-      [0, 1],
-      'clamp'
-    ),
-  }))
+  const collapseDistance = useWindowDimensions().height * COLLAPSE_DISTANCE_RATIOS[pet.status]
+  const collapsedHeight = insets.top + SCREEN_HEADER_HEIGHT
+  const isScrollable = content !== null
+  const collapse = useHeaderCollapse({ isScrollable, collapsedHeight, collapseDistance })
+  const [viewportHeight, setViewportHeight] = useState(0)
 
   return (
     <>
-      <Animated.View style={[styles.photo, photoStyle]}>
+      <Animated.View style={[styles.photo, collapse.photoStyle]}>
         <PetHeroPhoto pet={pet} />
       </Animated.View>
       <View style={{ paddingTop: insets.top }}>
-        <PetHeader pet={pet} isOverPhoto={!isCollapsed} />
+        <PetHeader pet={pet} isOverPhoto={!collapse.isCollapsed} />
       </View>
       <Animated.ScrollView
-        onScroll={handleScroll}
+        ref={collapse.scrollRef}
+        scrollEnabled={isScrollable}
+        scrollsToTop={isScrollable}
         scrollEventThrottle={16}
         stickyHeaderIndices={[TABS_CHILD_INDEX]}
+        onScroll={collapse.handleScroll}
+        onLayout={({ nativeEvent }) => isScrollable && setViewportHeight(nativeEvent.layout.height)}
+        style={isScrollable ? layout.fill : styles.tabsOnly}
+        // Short content must still scroll far enough to collapse the header.
+        contentContainerStyle={
+          isScrollable && { minHeight: viewportHeight + collapseDistance + spacing.lg }
+        }
       >
         <Animated.View
-          aria-hidden={isCollapsed}
-          style={[{ height: collapseDistance }, summaryStyle]}
+          aria-hidden={!isScrollable}
+          onLayout={collapse.handleOverviewLayout}
+          style={[styles.overview, collapse.overviewStyle]}
         >
-          <PetHeroSummary pet={pet} />
+          <Animated.View
+            aria-hidden={collapse.isCollapsed}
+            style={[{ height: collapseDistance }, collapse.summaryStyle]}
+          >
+            <PetHeroSummary pet={pet} />
+          </Animated.View>
+          {statusCard && <View style={styles.statusCard}>{statusCard}</View>}
         </Animated.View>
-        <View style={styles.summary}>{summary}</View>
         <View>{tabs}</View>
-        {children}
+        {content}
       </Animated.ScrollView>
     </>
   )
@@ -88,5 +82,7 @@ export function CollapsingPetLayout({
 
 const styles = StyleSheet.create({
   photo: { position: 'absolute', top: 0, left: 0, right: 0 },
-  summary: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+  tabsOnly: { flexGrow: 0, flexShrink: 0 },
+  overview: { gap: spacing.lg, paddingBottom: spacing.lg },
+  statusCard: { paddingHorizontal: spacing.lg },
 })

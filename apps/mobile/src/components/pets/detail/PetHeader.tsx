@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
 
 import { PetAvatar } from '@/components/pets/PetAvatar'
 import { IconButton, ScreenHeader } from '@/components/ui'
@@ -11,16 +12,10 @@ import { SCREEN_HEADER_HEIGHT } from '@/components/ui/ScreenHeader'
 import { commonText } from '@/i18n/common'
 import { petText } from '@/i18n/pets'
 import type { Pet } from '@/lib/api/types'
-import { layout, spacing } from '@/theme'
+import { durations, layout, spacing } from '@/theme'
 
 /** The collapsed header or, with `isOverPhoto`, only its buttons. */
-export function PetHeader({
-  pet,
-  isOverPhoto = false,
-}: {
-  pet: Pet
-  isOverPhoto?: boolean
-}): ReactNode {
+export function PetHeader({ pet, isOverPhoto }: { pet: Pet; isOverPhoto: boolean }): ReactNode {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const editButton = (
@@ -32,8 +27,13 @@ export function PetHeader({
     />
   )
 
-  if (!isOverPhoto)
-    return <ScreenHeader title={pet.name} avatar={<PetAvatar pet={pet} />} action={editButton} />
+  if (!isOverPhoto) {
+    return (
+      <Animated.View entering={FadeIn.duration(durations.normal)}>
+        <ScreenHeader title={pet.name} avatar={<PetAvatar pet={pet} />} action={editButton} />
+      </Animated.View>
+    )
+  }
   return (
     <View style={[layout.row, styles.buttons]}>
       {isFocused && pet.coverPhotoId && <StatusBar style="light" />}

@@ -41,12 +41,8 @@ export function ProfileTab({ pet }: { pet: Pet }): ReactNode {
   const navigation = useNavigation()
   return (
     <View style={[layout.screenPadding, layout.stack]}>
-      {pet.lostReport && (
-        <>
-          <PushPrompt explainsDenial />
-          <LostChecklist species={pet.species} reportId={pet.lostReport.id} />
-        </>
-      )}
+      <PushPrompt explainsDenial={pet.status === 'lost'} />
+      {pet.lostReport && <LostChecklist species={pet.species} reportId={pet.lostReport.id} />}
       {!pet.coverPhotoId && (
         <ListGroup>
           <ListRow
@@ -78,7 +74,6 @@ export function ProfileTab({ pet }: { pet: Pet }): ReactNode {
             value && <DetailRow key={label} label={label} value={value} isPublic={isPublic} />
         )}
       </ListGroup>
-      {!pet.lostReport && <PushPrompt />}
     </View>
   )
 }

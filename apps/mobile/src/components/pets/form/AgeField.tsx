@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
-import { DateField, Field, FormTextField, Pill, SegmentedControl } from '@/components/ui'
+import { DateField, Field, Pill, SegmentedControl } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { formatAge } from '@/lib/age'
+import type { PetFormValues } from '@/lib/pets/form-values'
 import { layout, spacing } from '@/theme'
 
-import type { PetFieldProps } from './types'
+import { PetTextField } from './PetTextField'
 
-function BirthDateField({ control }: PetFieldProps): ReactNode {
+function BirthDateField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field, fieldState } = useController({ control, name: 'birthDate' })
   const age = formatAge({ birthDate: field.value })
   return (
@@ -26,30 +28,21 @@ function BirthDateField({ control }: PetFieldProps): ReactNode {
   )
 }
 
-function EstimateFields({ control }: PetFieldProps): ReactNode {
+function EstimateFields(): ReactNode {
   return (
     <View style={styles.estimate}>
       <View style={layout.fill}>
-        <FormTextField
-          control={control}
-          name="estimateYears"
-          label={petFormText.years}
-          inputMode="decimal"
-        />
+        <PetTextField name="estimateYears" label={petFormText.years} inputMode="decimal" />
       </View>
       <View style={layout.fill}>
-        <FormTextField
-          control={control}
-          name="estimateMonths"
-          label={petFormText.months}
-          inputMode="numeric"
-        />
+        <PetTextField name="estimateMonths" label={petFormText.months} inputMode="numeric" />
       </View>
     </View>
   )
 }
 
-export function AgeField({ control }: PetFieldProps): ReactNode {
+export function AgeField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'ageMode' })
   const label = petFormText.ageQuestion(useWatch({ control, name: 'name' }).trim())
   return (
@@ -63,11 +56,7 @@ export function AgeField({ control }: PetFieldProps): ReactNode {
           onSelect={field.onChange}
         />
       </Field>
-      {field.value === 'birthDate' ? (
-        <BirthDateField control={control} />
-      ) : (
-        <EstimateFields control={control} />
-      )}
+      {field.value === 'birthDate' ? <BirthDateField /> : <EstimateFields />}
     </View>
   )
 }

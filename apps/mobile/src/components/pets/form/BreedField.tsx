@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 
-import { Chip, FormTextField, ChipScroller } from '@/components/ui'
+import { Chip, ChipScroller } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { suggestBreeds } from '@/lib/pets/breeds'
+import type { PetFormValues } from '@/lib/pets/form-values'
 
-import type { PetFieldProps } from './types'
+import { PetTextField } from './PetTextField'
 
-export function BreedField({ control, hint }: PetFieldProps & { hint: string }): ReactNode {
+export function BreedField({ hint }: { hint: string }): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'breed' })
   const species = useWatch({ control, name: 'species' })
   const [isTyping, setIsTyping] = useState(false)
@@ -26,14 +28,12 @@ export function BreedField({ control, hint }: PetFieldProps & { hint: string }):
 
   return (
     <View>
-      <FormTextField
-        control={control}
+      <PetTextField
         name="breed"
         label={petFormText.breed}
         hint={hint}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
         onChangeText={changeText}
       />
       {suggestions.length > 0 && (

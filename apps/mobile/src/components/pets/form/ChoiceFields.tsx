@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useFormContext } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { Chip, Field, ListGroup, SegmentedControl, SwitchRow } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { petText } from '@/i18n/pets'
 import { toggleItem } from '@/lib/lists'
+import type { PetFormValues } from '@/lib/pets/form-values'
 import { PUBLIC_FIELDS } from '@/lib/pets/public-fields'
 import { layout } from '@/theme'
 
-import type { PetFieldProps } from './types'
-
-export function SexField({ control }: PetFieldProps): ReactNode {
+export function SexField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'sex' })
   return (
     <Field label={petFormText.sex}>
@@ -26,7 +26,8 @@ export function SexField({ control }: PetFieldProps): ReactNode {
   )
 }
 
-export function TemperamentField({ control }: PetFieldProps): ReactNode {
+export function TemperamentField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'temperamentTags' })
   const tags = new Set([...petFormText.temperamentTags, ...field.value])
   return (
@@ -46,7 +47,8 @@ export function TemperamentField({ control }: PetFieldProps): ReactNode {
   )
 }
 
-export function PublicFieldSwitches({ control }: PetFieldProps): ReactNode {
+export function PublicFieldSwitches(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'publicFields' })
   return (
     <Field label={petFormText.publicFieldsTitle} hint={petFormText.publicFieldsHint}>

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import { useState, type ReactNode } from 'react'
-import { useController, useWatch } from 'react-hook-form'
+import { useController, useFormContext, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
 import { PetPicture } from '@/components/pets/PetPicture'
@@ -10,11 +10,11 @@ import { Icon, ListRow, PressableScale, Text } from '@/components/ui'
 import { usePhotoSource } from '@/hooks/use-photo-source'
 import { petFormText } from '@/i18n/pet-form'
 import { generateId } from '@/lib/ids'
+import type { PetFormValues } from '@/lib/pets/form-values'
 import { fixedColors, layout, radii, useAppTheme } from '@/theme'
 
-import type { PetFieldProps } from './types'
-
-export function CoverField({ control }: PetFieldProps): ReactNode {
+export function CoverField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { colors } = useAppTheme()
   const { value: cover, onChange } = useController({ control, name: 'cover' }).field
   const species = useWatch({ control, name: 'species' })

@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react'
-import { useWatch } from 'react-hook-form'
+import { useFormContext, useWatch } from 'react-hook-form'
 
-import { FormTextField } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { petText } from '@/i18n/pets'
+import type { PetFormValues } from '@/lib/pets/form-values'
 import type { PublicField } from '@/lib/pets/public-fields'
 
 import { AgeField } from './AgeField'
 import { BreedField } from './BreedField'
 import { PublicFieldSwitches, SexField, TemperamentField } from './ChoiceFields'
 import { CoverField } from './CoverField'
+import { PetTextField } from './PetTextField'
 import { SpeciesField } from './SpeciesField'
-import type { PetFieldProps } from './types'
 
-export function PetFields({ control }: PetFieldProps): ReactNode {
+export function PetFields(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const publicFields = useWatch({ control, name: 'publicFields' })
 
   function getVisibilityHint(field: PublicField): string {
@@ -22,45 +23,34 @@ export function PetFields({ control }: PetFieldProps): ReactNode {
 
   return (
     <>
-      <CoverField control={control} />
-      <FormTextField
-        control={control}
+      <CoverField />
+      <PetTextField
         name="name"
         label={petFormText.name}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
       />
-      <SpeciesField control={control} />
-      <BreedField control={control} hint={getVisibilityHint('breed')} />
-      <AgeField control={control} />
-      <SexField control={control} />
-      <FormTextField
-        control={control}
-        name="colour"
-        label={petFormText.colour}
-        hint={getVisibilityHint('colour')}
-        returnKeyType="done"
-      />
-      <TemperamentField control={control} />
-      <FormTextField
+      <SpeciesField />
+      <BreedField hint={getVisibilityHint('breed')} />
+      <AgeField />
+      <SexField />
+      <PetTextField name="colour" label={petFormText.colour} hint={getVisibilityHint('colour')} />
+      <TemperamentField />
+      <PetTextField
         multiline
-        control={control}
         name="temperamentNote"
         label={petFormText.temperamentNote}
         hint={getVisibilityHint('temperament')}
       />
-      <FormTextField
+      <PetTextField
         multiline
-        control={control}
         name="medicalAlertPublic"
         label={petFormText.medicalAlert}
         placeholder={petFormText.medicalAlertPlaceholder}
         hint={getVisibilityHint('medicalAlert')}
       />
-      <FormTextField
-        control={control}
+      <PetTextField
         name="microchipNumber"
         label={petFormText.microchip}
         hint={petText.private}
@@ -68,8 +58,9 @@ export function PetFields({ control }: PetFieldProps): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
-      <PublicFieldSwitches control={control} />
+      <PublicFieldSwitches />
     </>
   )
 }

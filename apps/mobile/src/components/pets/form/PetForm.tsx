@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { FormProvider, useForm } from 'react-hook-form'
 
-import { Button, FormError, FormScrollView } from '@/components/ui'
-import { useDeletePet, useSavePet } from '@/hooks/api/use-pets'
+import { PetUnavailableReason } from '@/components/pets/PetUnavailable'
+import { Button, FormScrollView } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
+import { useDeletePet, usePet, useSavePet } from '@/hooks/api/use-pets'
 import { useIsOnline } from '@/hooks/use-connectivity'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { commonText } from '@/i18n/common'
+import { outboxText } from '@/i18n/outbox'
 import { petFormText } from '@/i18n/pet-form'
 import type { Pet } from '@/lib/api/types'
 import {
@@ -17,6 +20,7 @@ import {
   publishesContactDetails,
   type PetFormValues,
 } from '@/lib/pets/form-values'
+import { useServices } from '@/providers/ServicesProvider'
 import { requestConfirmation } from '@/store/confirmation-store'
 import { showErrorToast, showToast } from '@/store/toast-store'
 
@@ -34,19 +38,22 @@ export function PetForm({ pet, onSaved, onDeleted }: PetFormProps): ReactNode {
     resolver: zodResolver(petFormSchema),
     defaultValues: buildFormValues(pet),
   })
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty)
-  const { submitForm, isSubmitting, submitCount, formError } = useFormSubmit(form, saveValues)
+  const submission = useFormSubmit(form, saveValues)
   const savePet = useSavePet(pet)
   const deletePet = useDeletePet()
   const isOnline = useIsOnline()
+  const { haptics } = useServices()
+  const isDeletedElsewhere = !usePet(pet?.id) && pet !== undefined && deletePet.isIdle
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty && !isDeletedElsewhere)
 
   async function saveValues(values: PetFormValues): Promise<void> {
     const needsConfirmation = publishesContactDetails(pet, values)
     if (needsConfirmation && !(await requestConfirmation(commonText.contactDetailsDialog))) return
 
-    const petId = await savePet.mutateAsync(values)
-    const hidesField = pet?.publicFields.some(field => !values.publicFields.includes(field))
-    if (hidesField && !isOnline) showToast(petFormText.hiddenWhenOnline, 'warning')
+    const { petId, hidesPublicDetails } = await savePet.mutateAsync(values)
+    // A new pet's profile is the confirmation. A toast would cover its notification prompt.
+    if (!pet) haptics.playEffect('success')
+    else if (hidesPublicDetails && !isOnline) showToast(outboxText.publicUntilSent, 'warning')
     else showToast(petFormText.saved(values.name))
     allowLeaving()
     onSaved(petId)
@@ -61,17 +68,15 @@ export function PetForm({ pet, onSaved, onDeleted }: PetFormProps): ReactNode {
     onDeleted()
   }
 
+  if (isDeletedElsewhere) return <PetUnavailableReason />
   return (
     <FormScrollView
-      submitCount={submitCount}
-      footer={
-        <>
-          <FormError message={formError} />
-          <Button label={commonText.save} isLoading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      submitCount={submission.submitCount}
+      footer={<SubmitButton submission={submission} />}
     >
-      <PetFields control={form.control} />
+      <FormProvider {...form}>
+        <PetFields />
+      </FormProvider>
       {pet && (
         <Button
           variant="dangerOutlined"

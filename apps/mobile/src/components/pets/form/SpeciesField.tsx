@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, useFormContext } from 'react-hook-form'
 
 import { SPECIES_ICONS } from '@/components/pets/species-icons'
-import { FormTextField, OptionGrid } from '@/components/ui'
+import { OptionGrid } from '@/components/ui'
 import { petFormText } from '@/i18n/pet-form'
 import { petText } from '@/i18n/pets'
+import type { PetFormValues } from '@/lib/pets/form-values'
 import { SPECIES } from '@/lib/pets/species'
 
-import type { PetFieldProps } from './types'
+import { PetTextField } from './PetTextField'
 
 const OPTIONS = SPECIES.map(value => ({
   value,
@@ -15,7 +16,8 @@ const OPTIONS = SPECIES.map(value => ({
   icon: SPECIES_ICONS[value],
 }))
 
-export function SpeciesField({ control }: PetFieldProps): ReactNode {
+export function SpeciesField(): ReactNode {
+  const { control } = useFormContext<PetFormValues>()
   const { field } = useController({ control, name: 'species' })
   return (
     <>
@@ -26,8 +28,7 @@ export function SpeciesField({ control }: PetFieldProps): ReactNode {
         onSelect={field.onChange}
       />
       {field.value === 'other' && (
-        <FormTextField
-          control={control}
+        <PetTextField
           name="speciesOther"
           label={petFormText.speciesOther}
           hint={petText.shownToFinders}

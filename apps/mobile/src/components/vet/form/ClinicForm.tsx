@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 
 import { FormScrollView, FormTextField, Notice } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useSaveClinic } from '@/hooks/api/use-vet'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useFormSubmit } from '@/hooks/use-form-submit'
@@ -11,8 +12,6 @@ import { vetText } from '@/i18n/vet'
 import { clinicFormSchema } from '@/lib/vet/clinic-form'
 import type { VetInfo } from '@/lib/vet/types'
 import { showToast } from '@/store/toast-store'
-
-import { SaveFooter } from './SaveFooter'
 
 interface ClinicFormProps {
   vetInfo: VetInfo
@@ -34,7 +33,10 @@ export function ClinicForm({ vetInfo, onSaved }: ClinicFormProps): ReactNode {
   })
 
   return (
-    <FormScrollView submitCount={submission.submitCount} footer={<SaveFooter {...submission} />}>
+    <FormScrollView
+      submitCount={submission.submitCount}
+      footer={<SubmitButton submission={submission} />}
+    >
       <FormTextField
         control={form.control}
         name="clinicName"

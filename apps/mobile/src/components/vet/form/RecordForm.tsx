@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 
 import { Button, FormScrollView } from '@/components/ui'
+import { SubmitButton } from '@/components/ui/SubmitButton'
 import { useDeleteVetRecord, useSaveVetRecord } from '@/hooks/api/use-vet'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useFormSubmit } from '@/hooks/use-form-submit'
@@ -14,7 +15,6 @@ import { requestConfirmation } from '@/store/confirmation-store'
 import { showErrorToast, showToast } from '@/store/toast-store'
 
 import { RecordFields } from './RecordFields'
-import { SaveFooter } from './SaveFooter'
 
 interface RecordFormProps {
   petId: string
@@ -55,7 +55,10 @@ export function RecordForm({
   }
 
   return (
-    <FormScrollView submitCount={submission.submitCount} footer={<SaveFooter {...submission} />}>
+    <FormScrollView
+      submitCount={submission.submitCount}
+      footer={<SubmitButton submission={submission} />}
+    >
       {notice}
       <RecordFields control={form.control} />
       {record && (
