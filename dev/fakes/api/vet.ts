@@ -1,4 +1,5 @@
-import { applyVetEdit, buildEmptyVetInfo } from '@/lib/vet/apply-operations'
+import { applyEdit } from '@/lib/edits'
+import { buildEmptyVetInfo } from '@/lib/vet/apply-operations'
 import type { VetInfo, VetRecord } from '@/lib/vet/types'
 
 import type { Tables } from './tables'
@@ -46,7 +47,7 @@ export function createVetRoutes(tables: Tables): Routes {
     '/pets/{pet_id}/vet-info': {
       get: ({ path }) => upsertVetInfo(tables, getRow(pets, path.pet_id).id),
       patch: ({ path, body }) =>
-        upsertVetInfo(tables, getRow(pets, path.pet_id).id, applyVetEdit({}, body)),
+        upsertVetInfo(tables, getRow(pets, path.pet_id).id, applyEdit({}, body)),
     },
     '/pets/{pet_id}/vet-records': {
       get: ({ path }) => ({
@@ -58,7 +59,7 @@ export function createVetRoutes(tables: Tables): Routes {
     '/vet-records/{record_id}': {
       patch: ({ path, body }) => {
         const record = getRow(vetRecords, path.record_id)
-        return Object.assign(record, applyVetEdit(record, body))
+        return Object.assign(record, applyEdit(record, body))
       },
       delete: ({ path }) => void vetRecords.delete(getRow(vetRecords, path.record_id).id),
     },

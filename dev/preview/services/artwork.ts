@@ -4,6 +4,7 @@ import type { ArtworkService } from '@/services/artwork'
 import { buildPageHtml } from '@/services/native/print-page'
 
 import { downloadFile } from './device'
+import { requirePhotoPermission } from './photo-permission'
 
 const fileNamesByUri = new Map<string, string>()
 
@@ -19,7 +20,7 @@ export const artwork: ArtworkService = {
     return imageUri
   },
   shareImage: downloadImage,
-  saveImage: downloadImage,
+  saveImage: requirePhotoPermission(downloadImage),
   printImage: imageUri => {
     const frame = document.createElement('iframe')
     frame.id = 'print-frame'

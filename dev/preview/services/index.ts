@@ -9,6 +9,7 @@ import { datePicker } from './date-picker'
 import { links, network, sharing } from './device'
 import { location } from './location'
 import { createPhotoFileService } from './photo-files'
+import { requirePhotoPermission } from './photo-permission'
 import { push } from './push'
 import { scanner } from './scanner'
 import { secureStorage, storage } from './storage'
@@ -30,7 +31,7 @@ export async function createBrowserServices(): Promise<Services> {
     location,
     network,
     photoFiles: await createPhotoFileService(),
-    photoPicker,
+    photoPicker: { pickPhotos: requirePhotoPermission(photoPicker.pickPhotos) },
     push,
     realtime: createRealtimeService(baseUrl),
     scanner,

@@ -36,11 +36,11 @@ export const galleryText = {
     title: isCover ? 'Delete the cover photo?' : 'Delete this photo?',
     message: isCover
       ? 'Finders will see no photo until you choose another cover. This can’t be undone.'
-      : 'The photo and its caption will be removed from Trotback. This can’t be undone.',
+      : 'The photo and its caption will be deleted for good.',
     confirmLabel: 'Delete photo',
   }),
   reorder: 'Reorder photos',
-  reorderHint: 'Hold and drag a photo, or tap it for more ways to move it.',
+  reorderHint: 'Hold and drag a photo, or tap to move it.',
   moveTitle: (index: number) => `Move photo ${index + 1}`,
   moves: {
     start: 'Move to start',

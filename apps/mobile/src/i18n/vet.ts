@@ -22,7 +22,7 @@ export const vetText = {
   dueToday: 'Due today',
   nextOn: (date: string) => `Next ${date}`,
   overdueRecord: (title: string) => `${title} overdue`,
-  overdueRecords: (count: number) => `${count} vet records overdue`,
+  overdueRecords: (count: number) => `${formatCount(count, 'vet record')} overdue`,
   replacedHint: 'A later record with the same type and title has replaced this one.',
   fields: { type: 'Type', title: 'Title', date: 'Date', nextDue: 'Next due', notes: 'Notes' },
   titleExamples: {

@@ -25,6 +25,7 @@ export function AttachmentImage({ photoId, pickedPhoto, size }: AttachmentImageP
       <Image
         source={pickedPhoto ?? savedSource}
         recyclingKey={photoId}
+        contentFit={size === 'large' ? 'contain' : 'cover'}
         transition={durations.fast}
         style={StyleSheet.absoluteFill}
       />
