@@ -5,7 +5,7 @@ import { useRef, useState, type ReactNode } from 'react'
 
 import { TabEmptyState } from '@/components/pets/detail/TabEmptyState'
 import { PhotoPickerSheet } from '@/components/photos/PhotoPickerSheet'
-import { FloatingButton } from '@/components/ui/FloatingButton'
+import { FloatingButton } from '@/components/ui'
 import { MAX_PHOTO_COUNT, useAddPhotos, useGallery } from '@/hooks/api/use-photos'
 import { galleryText } from '@/i18n/gallery'
 import type { Pet } from '@/lib/api/types'

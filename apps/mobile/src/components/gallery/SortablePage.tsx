@@ -3,7 +3,7 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import Animated, { useAnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 
-import { useFloatingButtonPadding } from '@/components/ui/FloatingButton'
+import { useFloatingButtonPadding } from '@/components/ui'
 import { galleryText } from '@/i18n/gallery'
 import type { Photo } from '@/lib/photos/apply-operations'
 import { listMoves } from '@/lib/photos/order'
