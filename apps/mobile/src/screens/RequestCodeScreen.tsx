@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 import { z } from 'zod'
@@ -13,6 +13,7 @@ import { useFormSubmit } from '@/hooks/use-form-submit'
 import { authText } from '@/i18n/auth'
 import { emailSchema, newPasswordSchema } from '@/lib/auth-forms'
 import type { ScreenProps } from '@/navigation/types'
+import { setNewPassword } from '@/store/new-password-store'
 
 export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCode'>): ReactNode {
   const { purpose } = route.params
@@ -26,8 +27,10 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
   })
   const submission = useFormSubmit(form, async ({ email, password }) => {
     await requestCode.mutateAsync({ email })
-    navigation.navigate('VerifyCode', { email, password: hasPassword ? password : undefined })
+    setNewPassword(hasPassword ? password : undefined)
+    navigation.navigate('VerifyCode', { email })
   })
+  useEffect(() => () => setNewPassword(undefined), [])
 
   return (
     <AuthLayout {...authText.codeRequest[purpose]}>

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card, Pill, Text } from '@/components/ui'
@@ -17,7 +18,8 @@ import { layout, spacing } from '@/theme'
 import { PetPicture } from './PetPicture'
 import { PetStatusPill } from './PetStatusPill'
 
-export function PetCard({ pet, onPress }: { pet: Pet; onPress: () => void }): ReactNode {
+export const PetCard = memo(function PetCard({ pet }: { pet: Pet }): ReactNode {
+  const navigation = useNavigation()
   const source = usePhotoSource(pet.coverPhotoId, 1280)
   const unreadCount = useUnreadCount(pet.id)
   const { data: vetRecords = [] } = useVetRecords(pet)
@@ -25,7 +27,11 @@ export function PetCard({ pet, onPress }: { pet: Pet; onPress: () => void }): Re
   const age = formatAge(pet)
 
   return (
-    <Card isElevated hasPadding={false} onPress={onPress}>
+    <Card
+      isElevated
+      hasPadding={false}
+      onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}
+    >
       <PetPicture source={source} species={pet.species} iconSize={72} style={styles.picture} />
       <View style={styles.details}>
         <View style={layout.row}>
@@ -53,7 +59,7 @@ export function PetCard({ pet, onPress }: { pet: Pet; onPress: () => void }): Re
       )}
     </Card>
   )
-}
+})
 
 const styles = StyleSheet.create({
   picture: { aspectRatio: 16 / 9 },

@@ -1,13 +1,12 @@
+import { useIsFocused } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { IconButton, Text } from '@/components/ui'
-import { useModalBehavior } from '@/hooks/use-modal-behavior'
+import { IconButton, ScreenModal, Text } from '@/components/ui'
 import { commonText } from '@/i18n/common'
 import { photoText } from '@/i18n/photos'
 import { durations, fixedColors, layout, spacing, TOUCH_TARGET_SIZE } from '@/theme'
@@ -28,11 +27,11 @@ export function PhotoOverlay({
   children,
 }: PhotoOverlayProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
-  useModalBehavior(onClose)
+  const isFocused = useIsFocused()
 
   return (
-    <Portal>
-      <StatusBar style="light" />
+    <ScreenModal onClose={onClose}>
+      {isFocused && <StatusBar style="light" />}
       <Animated.View
         role="dialog"
         aria-modal
@@ -54,7 +53,7 @@ export function PhotoOverlay({
         </View>
         {children}
       </Animated.View>
-    </Portal>
+    </ScreenModal>
   )
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card, IconDisc, Text } from '@/components/ui'
@@ -13,13 +13,17 @@ import { DUE_LEVEL_STYLES, DueStatusPill } from './DueStatusPill'
 import { RECORD_ICONS } from './record-icons'
 
 interface RecordCardProps extends RecordWithStatus {
-  onPress: () => void
+  onSelect: (recordId: string) => void
 }
 
-export function RecordCard({ record, dueStatus, onPress }: RecordCardProps): ReactNode {
+export const RecordCard = memo(function RecordCard({
+  record,
+  dueStatus,
+  onSelect,
+}: RecordCardProps): ReactNode {
   const tone = dueStatus ? DUE_LEVEL_STYLES[dueStatus.level].tone : 'primary'
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => onSelect(record.id)} style={styles.card}>
       <IconDisc icon={RECORD_ICONS[record.type]} tone={tone} />
       <View style={[layout.fill, styles.details]}>
         <View>
@@ -40,7 +44,7 @@ export function RecordCard({ record, dueStatus, onPress }: RecordCardProps): Rea
       )}
     </Card>
   )
-}
+})
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },

@@ -52,7 +52,7 @@ export function RecordList({ records, header, emptyState, onRefresh }: RecordLis
               {item}
             </Text>
           ) : (
-            <RecordCard {...item} onPress={() => setSelectedId(item.record.id)} />
+            <RecordCard {...item} onSelect={setSelectedId} />
           )
         }
       />

@@ -1,7 +1,6 @@
 import { applyEdit, NEVER_EDITED } from '@/lib/edits'
 import type { Operation } from '@/lib/outbox/operations'
 import { vetHandlers, type NewVetRecord, type VetOperation } from '@/lib/outbox/vet-operations'
-import { removeRow, updateRow } from '@/lib/rows'
 
 import type { VetInfo, VetRecord } from './types'
 
@@ -27,19 +26,22 @@ export function applyVetInfoOperations(vetInfo: VetInfo, operations: VetOperatio
     .reduce((row, { body }) => applyEdit(row, body), vetInfo)
 }
 
-function applyRecordOperation(records: VetRecord[], operation: VetOperation): VetRecord[] {
+function applyRecordOperation(recordsById: Map<string, VetRecord>, operation: VetOperation): void {
   switch (operation.type) {
-    case 'createVetRecord':
+    case 'createVetRecord': {
+      const { petId, body, createdAt } = operation
       // A refetch can return the record before a lost response has been retried.
-      return records.some(({ id }) => id === operation.body.id)
-        ? records
-        : [buildUnconfirmedRecord(operation.petId, operation.body, operation.createdAt), ...records]
-    case 'updateVetRecord':
-      return updateRow(records, operation.recordId, row => applyEdit(row, operation.body))
+      if (!recordsById.has(body.id))
+        recordsById.set(body.id, buildUnconfirmedRecord(petId, body, createdAt))
+      break
+    }
+    case 'updateVetRecord': {
+      const record = recordsById.get(operation.recordId)
+      if (record) recordsById.set(record.id, applyEdit(record, operation.body))
+      break
+    }
     case 'deleteVetRecord':
-      return removeRow(records, operation.recordId)
-    case 'updateVetInfo':
-      return records
+      recordsById.delete(operation.recordId)
   }
 }
 
@@ -53,5 +55,7 @@ export function applyRecordOperations(
   records: VetRecord[],
   operations: VetOperation[]
 ): VetRecord[] {
-  return [...operations.reduce(applyRecordOperation, records)].sort(compareNewestFirst)
+  const recordsById = new Map(records.map(record => [record.id, record]))
+  for (const operation of operations) applyRecordOperation(recordsById, operation)
+  return [...recordsById.values()].sort(compareNewestFirst)
 }
