@@ -92,8 +92,15 @@ export const inboxText = {
   deletedMessage: 'The pet’s profile or the sender’s account has been deleted.',
   goBack: 'Go back',
   finderSubtitle: 'Private, with the owner',
-  lastMessageHint:
-    'You can send one more message for now. Add your phone number, so that the owner can call you.',
+  followUp: {
+    addLocation: 'Add location',
+    locationBody: 'Here’s where I am.',
+    addContact: 'Add phone or email',
+    contactLabel: 'Phone or email',
+    contactBody: 'Here’s how to reach me.',
+    lastMessageHint:
+      'You can send one more message for now. Add your number so the owner can call.',
+  },
   waiting: {
     sentTitle: 'Message sent.',
     sentMessage: 'The reply will appear here.',

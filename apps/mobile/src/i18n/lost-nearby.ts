@@ -6,7 +6,6 @@ export const lostNearbyText = {
     `${town ?? 'My location'} · within ${radius}`,
   changeArea: 'Change area',
   where: 'Look around',
-  locationRequired: 'Use your location or choose a place',
   radius: 'Show pets within',
   applyArea: 'Show lost pets',
   stalePosition: 'We couldn’t find your location, so this is your last known area.',
@@ -23,8 +22,7 @@ export const lostNearbyText = {
   ownPet: 'Your pet',
   nearArea: (town: string) => `Near ${town}`,
   distanceToCentre: (distance: string) => `${distance} to centre`,
-  lostJustNow: 'Lost just now',
-  lostAgo: (duration: string) => `Lost ${duration} ago`,
+  lostAgo: (duration: string | null) => (duration ? `Lost ${duration} ago` : 'Lost just now'),
   emptyTitle: 'Good news',
   emptyMessage: (radius: string, pluralSpecies = 'pets') =>
     `No ${pluralSpecies.toLowerCase()} reported lost within ${radius}.`,

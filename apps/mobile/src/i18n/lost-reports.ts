@@ -10,7 +10,6 @@ export const lostReportText = {
   resetTime: 'Set to just now',
   futureTime: 'This time can’t be in the future',
   where: 'Where',
-  locationRequired: 'Use your location or choose a place',
   locationHint: 'Others see only the area, to about 1 km.',
   savedLocationHint: 'Seen somewhere new? Tap “My location” again, or type the place.',
   radius: 'Show to people within',
@@ -23,8 +22,8 @@ export const lostReportText = {
   confirm: 'Confirm and alert neighbours',
   reported: (name: string) => `${name} is now on Lost Nearby`,
   updated: 'The report is updated',
-  justMissing: 'Just gone missing',
-  missingFor: (duration: string) => `Missing for ${duration}`,
+  missingFor: (duration: string | null) =>
+    duration ? `Missing for ${duration}` : 'Just gone missing',
   listing: (area: string | null, radius: string) =>
     area ? `Near ${area} · shown within ${radius}` : `Shown within ${radius}`,
   notListed: 'No longer on Lost Nearby',

@@ -6,12 +6,12 @@ import { Screen } from '@/components/ui'
 import { usePet } from '@/hooks/api/use-pets'
 import type { ScreenProps } from '@/navigation/types'
 
-export function ReportLostScreen({ navigation, route }: ScreenProps<'ReportLost'>): ReactNode {
+export function ReportLostScreen({ route }: ScreenProps<'ReportLost'>): ReactNode {
   const pet = usePet(route.params.petId)
   if (!pet) return <PetUnavailable />
   return (
     <Screen>
-      <ReportForm pet={pet} onSaved={() => navigation.goBack()} />
+      <ReportForm pet={pet} />
     </Screen>
   )
 }

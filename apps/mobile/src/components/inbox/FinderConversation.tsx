@@ -7,10 +7,10 @@ import { inboxText } from '@/i18n/inbox'
 import type { FinderThread } from '@/lib/messages'
 
 import { ConversationLayout } from './ConversationLayout'
+import { FinderComposer } from './FinderComposer'
 import { FinderThreadAvatar } from './FinderThreadAvatar'
 import { MessageList } from './MessageList'
 import { PrivateLink } from './PrivateLink'
-import { ReplyComposer } from './ReplyComposer'
 import { ThreadMenu } from './ThreadMenu'
 import { WaitingAdvice } from './WaitingAdvice'
 
@@ -42,10 +42,7 @@ export function FinderConversation({ thread }: { thread: FinderThread }): ReactN
           ) : undefined
         }
       />
-      <ReplyComposer
-        thread={thread}
-        hint={thread.remainingMessageCount === 1 ? inboxText.lastMessageHint : undefined}
-      />
+      <FinderComposer thread={thread} />
     </ConversationLayout>
   )
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { useMemo, type ReactElement, type ReactNode } from 'react'
 
 import { PushPrompt } from '@/components/notifications/PushPrompt'
 import { Button, EmptyState, ErrorState, Skeleton } from '@/components/ui'
 import { useInbox } from '@/hooks/api/use-inbox'
 import { usePets } from '@/hooks/api/use-pets'
+import { useCurrentTime } from '@/hooks/use-current-time'
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh'
 import { inboxText } from '@/i18n/inbox'
 import { buildInboxRows, type InboxRow } from '@/lib/messaging/inbox-rows'
@@ -14,17 +15,6 @@ import { layout } from '@/theme'
 
 import { HelpedHeading, PetHeading } from './InboxHeadings'
 import { ThreadRow } from './ThreadRow'
-
-const AGE_UPDATE_INTERVAL_MS = 30_000
-
-function useCurrentTime(): Date {
-  const [now, setNow] = useState(() => new Date())
-  useEffect(() => {
-    const intervalId = setInterval(() => setNow(new Date()), AGE_UPDATE_INTERVAL_MS)
-    return () => clearInterval(intervalId)
-  }, [])
-  return now
-}
 
 export function InboxList(): ReactNode {
   const navigation = useNavigation()

@@ -1,17 +1,18 @@
-import Clock from 'lucide-react-native/icons/clock'
 import Send from 'lucide-react-native/icons/send'
 import { useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { BottomBar, Chip, FormError, IconButton, Notice } from '@/components/ui'
+import { BottomBar, Chip, ChipScroller, FormError, IconButton } from '@/components/ui'
 import { useSendMessage } from '@/hooks/api/use-thread'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
 import { inboxText } from '@/i18n/inbox'
-import { getErrorMessage } from '@/lib/api/errors'
+import { ApiError, getErrorMessage } from '@/lib/api/errors'
 import maxLengths from '@/lib/api/max-lengths.json'
-import { generateId } from '@/lib/ids'
-import type { Thread } from '@/lib/messages'
+import type { Schemas } from '@/lib/api/types'
+import type { Message, Thread } from '@/lib/messages'
 import { createTextSchema } from '@/lib/validation'
+import { useServices } from '@/providers/ServicesProvider'
 import { spacing } from '@/theme'
 
 import { ClosedThreadBar } from './ClosedThreadBar'
@@ -23,44 +24,71 @@ interface ReplyComposerProps {
   thread: Thread
   /** Offered while the input is empty. A tap fills the input. */
   quickReplies?: string[]
-  hint?: string
+  /** Sent with the next message. Its `body` applies if the input is empty. */
+  attachments?: Partial<Schemas['MessageCreateRequest']>
+  onSent?: (message: Message) => void
+  /** Shown above the input. */
+  children?: ReactNode
 }
 
-export function ReplyComposer({ thread, quickReplies, hint }: ReplyComposerProps): ReactNode {
-  const [body, setBody] = useState('')
+function formatSendError(error: Error): string {
+  const fieldErrors = (error instanceof ApiError && error.body.fields) || {}
+  return Object.values(fieldErrors)[0] ?? getErrorMessage(error)
+}
+
+export function ReplyComposer({
+  thread,
+  quickReplies,
+  attachments,
+  onSent,
+  children,
+}: ReplyComposerProps): ReactNode {
+  const { haptics } = useServices()
+  const [text, setText] = useState('')
+  // Part of the idempotency key, so that the same text can be sent twice in a row.
+  const [sentCount, setSentCount] = useState(0)
+  const getMessageId = useIdempotencyKey()
   const reply = useSendMessage(thread)
-  const lengthError = bodySchema.safeParse(body).error?.issues[0]?.message
-  const isRetry = reply.isError && reply.variables.body === body
-  useDiscardGuard(body.trim() !== '' && !thread.isClosed)
+  const body = text.trim() || attachments?.body
+  const lengthError = bodySchema.safeParse(text).error?.issues[0]?.message
+  useDiscardGuard(Boolean(body) && !thread.isClosed)
+
+  function changeText(nextText: string): void {
+    if (reply.isError) reply.reset()
+    setText(nextText)
+  }
+
+  function completeReply(message: Message): void {
+    haptics.playEffect('success')
+    // Removes only the sent text: the user may have typed more during the request.
+    setText(currentText => currentText.replace(text, ''))
+    setSentCount(sentCount + 1)
+    onSent?.(message)
+  }
 
   function sendReply(): void {
-    if (!body.trim() || lengthError) return
-    // A retry keeps its id, because the failed attempt may have reached the server.
-    const id = isRetry ? reply.variables.id : generateId()
-    // Removes only the sent text: the user may have typed more during the request.
-    reply.mutate({ id, body }, { onSuccess: () => setBody(text => text.replace(body, '')) })
+    if (!body || lengthError) return
+    const fields = { ...attachments, body }
+    reply.mutate(
+      { ...fields, id: getMessageId({ fields, sentCount }) },
+      { onSuccess: completeReply, onError: () => haptics.playEffect('error') }
+    )
   }
 
   if (thread.isClosed) return <ClosedThreadBar thread={thread} />
   return (
     <BottomBar>
-      {hint && <Notice tone="warning" icon={Clock} message={hint} />}
-      <FormError message={isRetry ? getErrorMessage(reply.error) : lengthError} />
-      {quickReplies && body === '' && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.quickReplies}
-          contentContainerStyle={styles.quickReplyContent}
-        >
-          {quickReplies.map(text => (
-            <Chip key={text} label={text} onPress={() => setBody(text)} />
+      {children}
+      <FormError message={reply.error ? formatSendError(reply.error) : lengthError} />
+      {quickReplies && text === '' && (
+        <ChipScroller>
+          {quickReplies.map(quickReply => (
+            <Chip key={quickReply} label={quickReply} onPress={() => changeText(quickReply)} />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       <View style={styles.inputRow}>
-        <ReplyInput value={body} onChangeText={setBody} />
+        <ReplyInput value={text} onChangeText={changeText} />
         <IconButton
           variant="filled"
           icon={Send}
@@ -74,11 +102,5 @@ export function ReplyComposer({ thread, quickReplies, hint }: ReplyComposerProps
 }
 
 const styles = StyleSheet.create({
-  quickReplies: { marginHorizontal: -spacing.lg },
-  quickReplyContent: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 })

@@ -1,33 +1,24 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes'
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import type { LucideIcon } from 'lucide-react-native'
 import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { PetPicture } from '@/components/pets/PetPicture'
+import { PublicPetPicture } from '@/components/public-profile/PublicPetPicture'
 import { Card, Icon, Pill, Text } from '@/components/ui'
 import { lostNearbyText } from '@/i18n/lost-nearby'
 import type { Schemas } from '@/lib/api/types'
 import { formatDistance, type DistanceUnit } from '@/lib/distance'
+import { formatElapsedTime } from '@/lib/lost-reports/status-text'
 import { formatSpecies } from '@/lib/pets/species'
 import { joinDetails } from '@/lib/text'
-import { useServices } from '@/providers/ServicesProvider'
 import { layout, radii, spacing } from '@/theme'
-
-const PHOTO_WIDTH = 320
 
 interface NearbyReportCardProps {
   report: Schemas['NearbyReportResponse']
   distanceUnit: DistanceUnit
   now: Date
   onPress: () => void
-}
-
-function formatTimeLost(lastSeenAt: string, now: Date): string {
-  if (differenceInMinutes(now, lastSeenAt) < 1) return lostNearbyText.lostJustNow
-  return lostNearbyText.lostAgo(formatDistanceStrict(lastSeenAt, now, { roundingMethod: 'floor' }))
 }
 
 function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
@@ -47,9 +38,7 @@ export function NearbyReportCard({
   now,
   onPress,
 }: NearbyReportCardProps): ReactNode {
-  const { http } = useServices()
-  const { photoPath, areaLabel } = report
-  const source = photoPath ? { uri: `${http.baseUrl}${photoPath}?w=${PHOTO_WIDTH}` } : null
+  const { areaLabel, lastSeenAt } = report
   const distance = formatDistance(report.distanceKm, distanceUnit)
   // A typed place gives the centre of its town, which is not where the pet was last seen.
   const distanceLabel =
@@ -57,7 +46,7 @@ export function NearbyReportCard({
 
   return (
     <Card hasPadding={false} onPress={onPress} style={[layout.row, styles.card]}>
-      <PetPicture source={source} species={report.species} iconSize={40} style={styles.picture} />
+      <PublicPetPicture pet={report} photoWidth={320} iconSize={40} style={styles.picture} />
       <View style={layout.fill}>
         <View style={[layout.wrap, styles.titleRow]}>
           <Text variant="subtitle" numberOfLines={2} style={styles.name}>
@@ -72,7 +61,10 @@ export function NearbyReportCard({
           {joinDetails(formatSpecies(report), report.breed)}
         </Text>
         {areaLabel && <DetailLine icon={MapPin} text={lostNearbyText.nearArea(areaLabel)} />}
-        <DetailLine icon={Clock} text={formatTimeLost(report.lastSeenAt, now)} />
+        <DetailLine
+          icon={Clock}
+          text={lostNearbyText.lostAgo(formatElapsedTime(lastSeenAt, now))}
+        />
       </View>
     </Card>
   )

@@ -5,6 +5,7 @@ import { RadiusSlider } from '@/components/places/RadiusSlider'
 import { Button } from '@/components/ui'
 import type { SearchArea } from '@/hooks/use-search-area'
 import { lostNearbyText } from '@/i18n/lost-nearby'
+import { placesText } from '@/i18n/places'
 
 interface SearchAreaFormProps {
   initialArea: SearchArea
@@ -25,7 +26,7 @@ export function SearchAreaForm({ initialArea, onSubmit }: SearchAreaFormProps): 
     <>
       <LocationPicker
         label={lostNearbyText.where}
-        error={isSubmitted && !location ? lostNearbyText.locationRequired : undefined}
+        error={isSubmitted && !location ? placesText.locationRequired : undefined}
         value={location}
         onChange={setLocation}
       />

@@ -13,7 +13,7 @@ import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { lostReportText } from '@/i18n/lost-reports'
 import type { Pet, Schemas } from '@/lib/api/types'
 import { formatDistance } from '@/lib/distance'
-import { formatMissingTime, formatRenewalReason } from '@/lib/lost-reports/status-text'
+import { formatElapsedTime, formatRenewalReason } from '@/lib/lost-reports/status-text'
 import { showErrorToast, showToast } from '@/store/toast-store'
 import { layout, TOUCH_TARGET_SIZE } from '@/theme'
 
@@ -44,7 +44,9 @@ export function LostStatusCard({ pet, report }: LostStatusCardProps): ReactNode 
         style={[layout.row, styles.header]}
       >
         <View style={layout.fill}>
-          <Text variant="subtitle">{formatMissingTime(report.lastSeenAt, now)}</Text>
+          <Text variant="subtitle">
+            {lostReportText.missingFor(formatElapsedTime(report.lastSeenAt, now))}
+          </Text>
           <Text variant="small" color="onSurfaceVariant">
             {report.status === 'open'
               ? lostReportText.listing(report.areaLabel, radiusText)

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useNavigation } from '@react-navigation/native'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
-import { useState, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 
@@ -26,9 +27,12 @@ import { layout } from '@/theme'
 
 import { ReportFormFields } from './ReportFormFields'
 
-export function ReportForm({ pet, onSaved }: { pet: Pet; onSaved: () => void }): ReactNode {
+export function ReportForm({ pet }: { pet: Pet }): ReactNode {
+  const navigation = useNavigation()
   // A snapshot, so that saving a new report does not turn the closing form into an edit.
   const [report] = useState(pet.lostReport)
+  const locationRequest = useRef<Promise<unknown>>(null)
+  const [isAwaitingLocation, setIsAwaitingLocation] = useState(false)
   const form = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: buildReportFormValues(report),
@@ -52,7 +56,17 @@ export function ReportForm({ pet, onSaved }: { pet: Pet; onSaved: () => void }):
     await saveReport.mutateAsync(buildReportFields(values))
     showToast(report ? lostReportText.updated : lostReportText.reported(pet.name))
     allowLeaving()
-    onSaved()
+    navigation.goBack()
+  }
+
+  /** A position takes seconds to arrive, so an early tap waits for it. */
+  async function confirmReport(): Promise<void> {
+    if (!form.getValues('location')) {
+      setIsAwaitingLocation(true)
+      await locationRequest.current
+      setIsAwaitingLocation(false)
+    }
+    if (navigation.isFocused()) submitForm()
   }
 
   return (
@@ -66,8 +80,8 @@ export function ReportForm({ pet, onSaved }: { pet: Pet; onSaved: () => void }):
             <Button
               icon={report ? undefined : Megaphone}
               label={report ? commonText.save : lostReportText.confirm}
-              isLoading={isSubmitting}
-              onPress={submitForm}
+              isLoading={isAwaitingLocation || isSubmitting}
+              onPress={() => void confirmReport()}
             />
           </>
         }
@@ -81,7 +95,13 @@ export function ReportForm({ pet, onSaved }: { pet: Pet; onSaved: () => void }):
             </Text>
           </View>
         </View>
-        <ReportFormFields control={form.control} isDescriptionPublic={isDescriptionPublic} />
+        <ReportFormFields
+          control={form.control}
+          isDescriptionPublic={isDescriptionPublic}
+          onLocationRequestStart={request => {
+            locationRequest.current = request
+          }}
+        />
         <Notice icon={ShieldCheck} message={lostReportText.publicSummary(pet.name)} />
       </FormScrollView>
     </>

@@ -12,11 +12,13 @@ import { LastSeenField } from './LastSeenField'
 interface ReportFormFieldsProps {
   control: Control<ReportFormValues>
   isDescriptionPublic: boolean
+  onLocationRequestStart: (request: Promise<unknown>) => void
 }
 
 export function ReportFormFields({
   control,
   isDescriptionPublic,
+  onLocationRequestStart,
 }: ReportFormFieldsProps): ReactNode {
   const lastSeenAt = useController({ control, name: 'lastSeenAt' })
   const location = useController({ control, name: 'location' })
@@ -40,6 +42,7 @@ export function ReportFormFields({
         value={location.field.value}
         error={location.fieldState.error?.message}
         onChange={location.field.onChange}
+        onRequestStart={onLocationRequestStart}
       />
       <RadiusSlider
         label={lostReportText.radius}

@@ -22,12 +22,15 @@ interface LocationPickerProps extends FieldProps {
   onChange: (value: SelectedLocation | null) => void
   /** Applies only if `value` is null on mount. */
   requestsLocationOnMount?: boolean
+  /** Gets each position request. The promise resolves after `onChange`, or after a failure. */
+  onRequestStart?: (request: Promise<unknown>) => void
 }
 
 export function LocationPicker({
   value,
   onChange,
   requestsLocationOnMount = false,
+  onRequestStart,
   ...fieldProps
 }: LocationPickerProps): ReactNode {
   const [text, setText] = useState('')
@@ -35,9 +38,15 @@ export function LocationPicker({
   const needsInitialRequest = useRef(requestsLocationOnMount && !value)
   const isDeviceSelected = value?.source === 'device'
 
-  function selectDeviceLocation(): void {
+  function selectLocation(location: SelectedLocation): void {
     setText('')
-    deviceRequest.mutate(undefined, { onSuccess: location => onChange(location) })
+    onChange(location)
+  }
+
+  function selectDeviceLocation(): void {
+    const request = deviceRequest.mutateAsync(undefined, { onSuccess: selectLocation })
+    const settledRequest = Promise.allSettled([request])
+    onRequestStart?.(settledRequest)
   }
 
   function changeText(nextText: string): void {
@@ -49,8 +58,8 @@ export function LocationPicker({
 
   function selectPlace({ lat, lng, name }: Schemas['PlaceResponse']): void {
     Keyboard.dismiss()
-    setText('')
-    onChange({ lat, lng, label: name, source: 'place' })
+    deviceRequest.reset()
+    selectLocation({ lat, lng, label: name, source: 'place' })
   }
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { lostReportText } from '@/i18n/lost-reports'
+import { placesText } from '@/i18n/places'
 import maxLengths from '@/lib/api/max-lengths.json'
 import type { Schemas } from '@/lib/api/types'
 import type { SelectedLocation } from '@/lib/device-location'
@@ -13,7 +14,7 @@ export const reportFormSchema = z.object({
     .date()
     .refine(date => date <= new Date(), lostReportText.futureTime)
     .nullable(),
-  location: z.custom<SelectedLocation | null>(Boolean, lostReportText.locationRequired),
+  location: z.custom<SelectedLocation | null>(Boolean, placesText.locationRequired),
   radiusKm: z.literal(RADIUS_STEPS_KM),
   description: createTextSchema(maxLengths.LostReportCreateRequest.description),
 })

@@ -8,13 +8,12 @@ import type { Schemas } from '@/lib/api/types'
 
 const EXPIRY_WARNING_MINUTES = 3 * minutesInDay
 
-export function formatMissingTime(lastSeenAt: string, now: Date): string {
-  const minuteCount = differenceInMinutes(now, lastSeenAt)
-  if (minuteCount < 1) return lostReportText.justMissing
+/** Returns a duration such as "3 hours" or "45 days", or null within the first minute. */
+export function formatElapsedTime(timestamp: string, now: Date): string | null {
+  const minuteCount = differenceInMinutes(now, timestamp)
+  if (minuteCount < 1) return null
   const unit = minuteCount >= minutesInDay ? 'day' : undefined
-  return lostReportText.missingFor(
-    formatDistanceStrict(lastSeenAt, now, { unit, roundingMethod: 'floor' })
-  )
+  return formatDistanceStrict(timestamp, now, { unit, roundingMethod: 'floor' })
 }
 
 /** Returns null while `report` needs no renewal. */

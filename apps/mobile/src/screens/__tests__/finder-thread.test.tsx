@@ -55,13 +55,70 @@ test('a signed-out finder gets a reply by polling', async () => {
   expect(screen.getByText('On my way')).toBeOnTheScreen()
 })
 
-test('a follow-up message is stored in the finder’s thread', async () => {
-  const thread = await openFinderThread()
+describe('a follow-up message', () => {
+  let thread: FinderThread
+  beforeEach(async () => {
+    thread = await openFinderThread()
+  })
 
-  await fillField('Write a reply', 'Now by the bandstand')
-  await pressButton('Send')
+  async function sendReply() {
+    await fillField('Write a reply', 'Now by the bandstand')
+    await pressButton('Send')
+  }
 
-  expect(thread.messages.at(-1)).toMatchObject({ from: 'finder', body: 'Now by the bandstand' })
+  async function addContact(text: string) {
+    await pressControl('checkbox', 'Add phone or email')
+    await fillField('Phone or email', text)
+  }
+
+  test('is stored in the finder’s thread', async () => {
+    await sendReply()
+
+    expect(thread.messages.at(-1)).toMatchObject({ from: 'finder', body: 'Now by the bandstand' })
+  })
+
+  test('can be a location without typed text', async () => {
+    await pressControl('checkbox', 'Add location')
+
+    await pressButton('Send')
+
+    expect(thread.messages.at(-1)).toMatchObject(services.location.coordinates)
+  })
+
+  test('carries a phone number', async () => {
+    await addContact(' 07700 900123 ')
+
+    await sendReply()
+
+    expect(thread.messages.at(-1)).toMatchObject({ contactShared: '07700 900123' })
+  })
+
+  test('repeats no attachment of the previous one', async () => {
+    await pressControl('checkbox', 'Add location')
+    await addContact('07700 900123')
+    await pressButton('Send')
+
+    await sendReply()
+
+    expect(thread.messages.at(-1)).toMatchObject({ lat: null, contactShared: null })
+  })
+
+  test('keeps its attachments after a failure', async () => {
+    await addContact('07700 900123')
+    services.http.isReachable = false
+
+    await sendReply()
+
+    expect(screen.getByDisplayValue('07700 900123')).toBeOnTheScreen()
+  })
+
+  test('offers Settings if location is refused', async () => {
+    services.location.promptResult = 'denied'
+
+    await pressControl('checkbox', 'Add location')
+
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
+  })
 })
 
 test('a hint precedes the last allowed message', async () => {

@@ -45,6 +45,42 @@ test('two taps report the pet at the device’s position', async () => {
   expect(screen.getByText('Near Headingley · shown within 10 km')).toBeOnTheScreen()
 })
 
+describe('confirming before the position arrives', () => {
+  const POSITION_DELAY_MS = 3000
+
+  beforeEach(async () => {
+    const { coordinates } = services.location
+    services.location.getCurrentCoordinates = () =>
+      new Promise(resolve => setTimeout(() => resolve(coordinates), POSITION_DELAY_MS))
+    await openReportForm()
+    await pressButton(CONFIRM_LABEL)
+  })
+
+  test('sends the report once it arrives', async () => {
+    await advanceTime(POSITION_DELAY_MS)
+
+    expect(listReportBodies()).toMatchObject([services.location.coordinates])
+  })
+
+  test('sends nothing if the user goes back meanwhile', async () => {
+    await pressButton('Back')
+
+    await advanceTime(POSITION_DELAY_MS)
+
+    expect(listReportBodies()).toEqual([])
+  })
+})
+
+test('a refused position request keeps the typed address', async () => {
+  services.location.promptResult = 'denied'
+  await openReportForm()
+  await fillField('Address, town or postcode', '12 High St, York')
+
+  await pressButton('Use my location')
+
+  expect(screen.getByDisplayValue('12 High St, York')).toBeOnTheScreen()
+})
+
 test('the report carries the chosen time, radius and description', async () => {
   const lastSeenAt = '2025-03-01T18:30:00.000Z'
   services.datePicker.nextDate = new Date(lastSeenAt)

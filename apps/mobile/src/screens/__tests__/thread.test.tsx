@@ -67,6 +67,15 @@ describe('composer', () => {
     expect(secondRequest!.body).toEqual(firstRequest!.body)
   })
 
+  test('the same text sent twice gets two ids', async () => {
+    const thread = await openThread()
+
+    await sendReply('Yes')
+    await sendReply('Yes')
+
+    expect(new Set(thread.messages.map(({ id }) => id)).size).toBe(3)
+  })
+
   test('a reply over the length limit is not sent', async () => {
     await openThread()
 
