@@ -1,9 +1,11 @@
 from trotback.accounts.models import User
 from trotback.auth.passwords import hash_password
 from trotback.database import db
+from trotback.geocoding.service import find_area_label
 
 DEMO_NAMES_BY_EMAIL = {"alex@example.com": "Alex", "priya@example.com": "Priya"}
 DEMO_PASSWORD = "walkies-at-noon"
+HOME_LAT, HOME_LNG = 53.82, -1.58
 
 
 def create_demo_users() -> dict[str, User]:
@@ -15,9 +17,9 @@ def create_demo_users() -> dict[str, User]:
             display_name=name,
             password_hash=password_hash,
             lost_alerts_enabled=True,
-            home_lat=53.82,
-            home_lng=-1.58,
-            home_area_label="Headingley",
+            home_lat=HOME_LAT,
+            home_lng=HOME_LNG,
+            home_area_label=find_area_label(HOME_LAT, HOME_LNG),
         )
         for email, name in DEMO_NAMES_BY_EMAIL.items()
     }
