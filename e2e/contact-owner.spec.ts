@@ -53,6 +53,16 @@ test('the owner’s reply appears on the finder’s page under the pet’s name'
   await expect(finderPage.getByRole('article').last()).toHaveText(/On my way\s+Biscuit/)
 })
 
+test('a one-tap message keeps the typed text', async ({ page, owner }) => {
+  await page.goto((await createPet(owner)).tag.url)
+  await fillField(page, 'Message', 'By the gate')
+
+  await pressButton(page, 'I saw Biscuit')
+  await pressButton(page, 'I have Biscuit')
+
+  await expect(page.getByLabel('Message')).toHaveValue('I have Biscuit with me. By the gate')
+})
+
 test('the contact form works without JavaScript', async ({ owner, openDevice }) => {
   const finderPage = await openDevice({ javaScriptEnabled: false })
   await finderPage.goto((await createPet(owner)).tag.url)

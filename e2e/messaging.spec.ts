@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto'
-
 import { expect, fillField, getVisibleText, pressButton, test } from './support/fixtures'
 import {
   contactOwner,
   openInbox,
   openReportDialog,
+  sendOwnerReply,
   sendWebMessage,
   submitWebMessage,
 } from './support/messages'
@@ -103,11 +102,8 @@ test('the owner’s reply reaches a signed-in sender’s inbox', async ({
 
 test('a long thread opens at its newest message', async ({ page, owner }) => {
   await contactOwner((await createPet(owner)).tag.code)
-  const params = { path: { thread_id: (await owner.api.GET('/inbox')).data!.items[0]!.id } }
-  for (let replyNumber = 1; replyNumber <= 60; replyNumber++) {
-    const body = { id: randomUUID(), body: `Reply ${replyNumber}` }
-    await owner.api.POST('/threads/{thread_id}/messages', { params, body })
-  }
+  for (let replyNumber = 1; replyNumber <= 60; replyNumber++)
+    await sendOwnerReply(owner, `Reply ${replyNumber}`)
   await openInbox(page, owner)
 
   await page.getByRole('button', { name: 'You: Reply 60' }).click()

@@ -18,6 +18,15 @@ export async function contactOwner(
   return (await api.POST('/public/{code}/messages', { params, body })).data!
 }
 
+/** Replies in the newest thread of `owner`. */
+export async function sendOwnerReply({ api }: TestUser, text: string) {
+  const params = { path: { thread_id: (await api.GET('/inbox')).data!.items[0]!.id } }
+  await api.POST('/threads/{thread_id}/messages', {
+    params,
+    body: { id: randomUUID(), body: text },
+  })
+}
+
 /** Submits the form of the public page or the conversation page. */
 export async function submitWebMessage(page: Page, text: string) {
   await fillField(page, 'Message', text)

@@ -2,13 +2,22 @@ const LOCATION_TIMEOUT_MS = 10000
 
 const form = document.getElementById('message-form')
 const { body, lat, lng, shareLocation } = form.elements
-const presetButtons = form.querySelectorAll('[data-message]')
+const presetButtons = [...form.querySelectorAll('[data-message]')]
 let locationTimeoutId
 
+function isPresetSelected(button) {
+  return body.value.startsWith(button.dataset.message)
+}
+
 function highlightPreset() {
-  for (const button of presetButtons) {
-    button.setAttribute('aria-pressed', button.dataset.message === body.value)
-  }
+  for (const button of presetButtons) button.setAttribute('aria-pressed', isPresetSelected(button))
+}
+
+/** Replaces the selected preset, and keeps what the finder typed. */
+function selectPreset(button) {
+  const typedText = body.value.slice(presetButtons.find(isPresetSelected)?.dataset.message.length)
+  body.value = `${button.dataset.message} ${typedText.trim()}`.trim()
+  highlightPreset()
 }
 
 function setLocation(statusText, coordinates) {
@@ -36,11 +45,6 @@ function requestLocation() {
 }
 
 for (const element of form.querySelectorAll('[data-needs-script]')) element.hidden = false
-for (const button of presetButtons) {
-  button.addEventListener('click', () => {
-    body.value = button.dataset.message
-    highlightPreset()
-  })
-}
+for (const button of presetButtons) button.addEventListener('click', () => selectPreset(button))
 body.addEventListener('input', highlightPreset)
 shareLocation.addEventListener('change', requestLocation)

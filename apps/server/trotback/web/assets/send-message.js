@@ -15,6 +15,11 @@ function showErrors(messagesByField) {
   form.querySelector('[data-field]:not(:empty)')?.scrollIntoView({ block: 'center' })
 }
 
+function showFailure(messagesByField) {
+  showErrors(messagesByField)
+  sendButton.disabled = false
+}
+
 /** Reads the errors from the refused form or our error page. A proxy's page has neither. */
 function parseErrors(html) {
   const page = new DOMParser().parseFromString(html, 'text/html')
@@ -33,8 +38,9 @@ async function sendMessage(signal) {
     body: new URLSearchParams(new FormData(form)),
     signal,
   })
+  // The button stays busy while the next page loads, which is slow on a weak signal.
   if (response.status === 201) location.assign(response.headers.get('Location'))
-  else showErrors(parseErrors(await response.text()))
+  else showFailure(parseErrors(await response.text()))
 }
 
 form.addEventListener('submit', async event => {
@@ -46,9 +52,10 @@ form.addEventListener('submit', async event => {
   try {
     await sendMessage(controller.signal)
   } catch {
-    showErrors({ form: 'Offline — try again' })
+    showFailure({ form: 'Offline — try again' })
   } finally {
     clearTimeout(timeoutId)
-    sendButton.disabled = false
   }
 })
+// Back can restore the page with its button still disabled.
+addEventListener('pageshow', () => (sendButton.disabled = false))
