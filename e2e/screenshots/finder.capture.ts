@@ -7,9 +7,6 @@ import { createLostReport } from '../support/lost-reports'
 import { createPet, createPetWithCover, openPetTab } from '../support/pets'
 import { captureScreen } from './capture-screen'
 
-// Far from Leeds, so that these reports stay out of the Lost Nearby captures.
-const TRURO = { lat: 50.26, lng: -5.05 }
-
 test('I found a pet', async ({ page, owner }) => {
   await page.goto('/')
   await captureScreen(page, 'found-pet-welcome')
@@ -51,7 +48,6 @@ test('contacting an owner', async ({ page, owner }) => {
     publicFields: ['breed', 'colour', 'medicalAlert', 'lostDescription'],
   })
   const { publicCode } = await createLostReport(owner, pet.id, {
-    ...TRURO,
     description: 'Slipped his lead by the river.',
   })
   await page.goto(`/t/${pet.tag.code}`)

@@ -6,12 +6,12 @@ import { createPet, createPetWithCover } from '../support/pets'
 import { createUser, signInDemoUser } from '../support/users'
 import { captureScreen } from './capture-screen'
 
-const SHARED_POINT = { lat: 53.8213, lng: -1.577 }
+const SHARED_POINT = { lat: 53.994, lng: -1.5384 }
 
 test('inbox', async ({ page }) => {
   await openInbox(page, await signInDemoUser())
   await captureScreen(page, 'inbox-list')
-  await page.getByRole('button', { name: 'Small ginger cat' }).click()
+  await page.getByRole('button', { name: 'Tabby cat' }).click()
   await captureScreen(page, 'inbox-sighting')
 })
 
@@ -79,7 +79,20 @@ test('finder’s thread', async ({ page, owner }) => {
   await openInbox(page, sender)
   await page.getByRole('button', { name: 'Biscuit' }).click()
   await captureScreen(page, 'inbox-finder-thread')
-  for (const body of ['By the bandstand', 'example.com/map', 'I can wait until six'])
+  await page.context().grantPermissions([])
+  await page.getByRole('checkbox', { name: 'Add location' }).click()
+  await captureScreen(page, 'inbox-finder-location-refused')
+  await page.context().grantPermissions(['geolocation'])
+  await page.context().setGeolocation({ latitude: SHARED_POINT.lat, longitude: SHARED_POINT.lng })
+  await page.getByRole('checkbox', { name: 'Add location' }).click()
+  await page.getByRole('checkbox', { name: 'Add phone or email' }).click()
+  await fillField(page, 'Phone or email', 'call me')
+  await pressButton(page, 'Send')
+  await captureScreen(page, 'inbox-finder-attachments')
+  await fillField(page, 'Phone or email', '07700 900123')
+  await pressButton(page, 'Send')
+  await captureScreen(page, 'inbox-finder-attachments-sent')
+  for (const body of ['example.com/map', 'I can wait until six'])
     await contactOwner(pet.tag.code, { body }, sender.api)
   await captureScreen(page, 'inbox-finder-last-message')
   await pressButton(page, 'Conversation options')

@@ -5,12 +5,13 @@ import { createPet } from '../support/pets'
 import { signInDemoUser } from '../support/users'
 import { captureScreen } from './capture-screen'
 
-const HEADINGLEY = { lat: 53.8213, lng: -1.579 }
 const LERWICK = { lat: 60.15, lng: -1.15 }
 const LLANFAIRPWLLGWYNGYLL = { lat: 53.22, lng: -4.2 }
 
 test('list', async ({ page }) => {
-  await openLostNearby(page, await signInDemoUser(), HEADINGLEY)
+  await openApp(page, await signInDemoUser())
+  await page.goto('/?location=leeds')
+  await page.getByRole('tab', { name: 'Lost Nearby' }).click()
   await expect(getVisibleText(page, 'Under 1 km').first()).toBeVisible()
   await captureScreen(page, 'nearby-list')
   await page.getByRole('button', { name: 'within 10 km' }).click()

@@ -10,7 +10,7 @@ import { captureScreen } from './capture-screen'
 const CONFIRM_LABEL = 'Confirm and alert neighbours'
 
 test.describe('with location allowed', () => {
-  test.use({ permissions: ['geolocation'], geolocation: { latitude: 53.8194, longitude: -1.5804 } })
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 53.9921, longitude: -1.5418 } })
 
   test('report and find a pet', async ({ page, context, owner }) => {
     await createPetWithCover(owner, { breed: 'Golden Retriever' })

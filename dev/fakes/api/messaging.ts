@@ -1,12 +1,13 @@
 import type { Schemas } from '@/lib/api/types'
 import {
   getViewerRole,
+  listUnreadMessages,
   type FinderThread,
   type InboxThread,
   type Message,
   type OwnerThread,
   type Thread,
-} from '@/lib/messages'
+} from '@/lib/messaging/threads'
 
 import type { Tables } from './tables'
 import { getRow, type Routes } from './types'
@@ -69,10 +70,6 @@ export function insertFinderThread(
   }
   tables.finderThreads.set(thread.threadToken, thread)
   return thread
-}
-
-function listUnreadMessages(thread: Thread): Message[] {
-  return thread.messages.filter(({ from, readAt }) => from !== getViewerRole(thread) && !readAt)
 }
 
 function summarizeThread(

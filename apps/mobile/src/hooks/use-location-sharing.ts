@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 
 import { publicProfileText } from '@/i18n/public-profile'
 import { requestDeviceCoordinates } from '@/lib/device-location'
-import type { Message } from '@/lib/messages'
+import type { Message } from '@/lib/messaging/threads'
 import { useServices } from '@/providers/ServicesProvider'
 import type { Coordinates } from '@/services/location'
 import { PermissionDeniedError } from '@/services/permissions'

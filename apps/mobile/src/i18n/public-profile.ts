@@ -2,10 +2,10 @@ export const publicProfileText = {
   title: 'Pet profile',
   heading: (name: string) => `I’m ${name}`,
   lost: 'LOST',
-  lastSeen: (area: string | null | undefined, time: string) =>
-    area ? `last seen near ${area}, ${time}` : `last seen ${time}`,
-  justNow: 'just now',
-  timeAgo: (duration: string) => `${duration} ago`,
+  lastSeen: (area: string | null | undefined, duration: string | null) => {
+    const time = duration ? `${duration} ago` : 'just now'
+    return area ? `last seen near ${area}, ${time}` : `last seen ${time}`
+  },
   fromOwner: 'From the owner',
   temperament: 'Temperament',
   temperamentNote: 'Good to know',
@@ -13,15 +13,16 @@ export const publicProfileText = {
   conversationHint: 'You’ve already written to the owner.',
   inactive: {
     title: 'This tag is no longer active',
-    message: 'If you typed the code, check it. A vet or shelter can also look for a microchip.',
+    message: 'The pet may be home already. If one is with you, a vet can look for a microchip.',
     action: 'Try another code',
   },
   ownPet: {
-    message: (name: string) => `${name} is your pet. This is what finders see.`,
+    message: 'This is how finders see your pet.',
     action: 'Go to my pet',
   },
   contact: {
     title: 'Contact owner',
+    presets: 'Quick messages',
     havePet: (name: string) => ({ label: `I have ${name}`, body: `I have ${name} with me.` }),
     sawPet: (name: string) => ({ label: `I saw ${name}`, body: `I saw ${name}.` }),
     body: 'Message',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 
 import { InboxList } from '@/components/inbox/InboxList'
-import { Screen, TabHeader } from '@/components/ui'
+import { TabHeader } from '@/components/tabs/TabHeader'
+import { Screen } from '@/components/ui'
 import { commonText } from '@/i18n/common'
 
 export function InboxScreen(): ReactNode {

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native'
 
 import { NearbyList } from '@/components/lost-nearby/NearbyList'
 import { SearchAreaButton } from '@/components/lost-nearby/SearchAreaButton'
-import { SearchAreaSetup } from '@/components/lost-nearby/SearchAreaSetup'
 import { SearchAreaForm } from '@/components/lost-nearby/SearchAreaForm'
+import { SearchAreaSetup } from '@/components/lost-nearby/SearchAreaSetup'
 import { SpeciesFilter } from '@/components/lost-nearby/SpeciesFilter'
-import { BottomSheet, Notice, Screen, TabHeader } from '@/components/ui'
+import { TabHeader } from '@/components/tabs/TabHeader'
+import { BottomSheet, Notice, Screen } from '@/components/ui'
 import { useSearchArea } from '@/hooks/use-search-area'
 import { commonText } from '@/i18n/common'
 import { lostNearbyText } from '@/i18n/lost-nearby'
 import type { Pet } from '@/lib/api/types'
-import { spacing } from '@/theme'
+import { layout, spacing } from '@/theme'
 
 export function LostNearbyScreen(): ReactNode {
   const { location, radiusKm, isPositionStale, updateArea, refreshPosition } = useSearchArea()
@@ -30,20 +31,21 @@ export function LostNearbyScreen(): ReactNode {
   const filter = { lat: location.lat, lng: location.lng, radius: radiusKm, species }
   return (
     <Screen>
-      <TabHeader title={commonText.tabs.LostNearby} />
-      <View style={styles.controls}>
-        <SearchAreaButton
-          location={location}
-          radiusKm={radiusKm}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        <SpeciesFilter value={species} onChange={setSpecies} />
-      </View>
-      {isPositionStale && (
-        <View style={styles.notice}>
-          <Notice icon={LocateOff} tone="warning" message={lostNearbyText.stalePosition} />
+      <TabHeader title={commonText.tabs.LostNearby}>
+        <View style={styles.subtitle}>
+          <SearchAreaButton
+            location={location}
+            radiusKm={radiusKm}
+            onPress={() => setIsSheetOpen(true)}
+          />
         </View>
-      )}
+      </TabHeader>
+      <View style={[layout.tightStack, styles.filter]}>
+        <SpeciesFilter value={species} onChange={setSpecies} />
+        {isPositionStale && (
+          <Notice icon={LocateOff} tone="warning" message={lostNearbyText.stalePosition} />
+        )}
+      </View>
       <NearbyList
         filter={filter}
         onRefresh={refreshPosition}
@@ -66,7 +68,7 @@ export function LostNearbyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The area button's touch target overlaps the padding under the title.
-  controls: { marginTop: -20, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // The button's touch target is taller than its text, and overlaps the padding around it.
+  subtitle: { width: '100%', marginTop: -spacing.lg, marginBottom: -spacing.md },
+  filter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 })

@@ -49,7 +49,7 @@ def create_demo_threads(pets: dict[str, Pet]) -> None:
     insert_message(
         sighting_thread,
         65,
-        "Small ginger cat under a van. She ran off when I got close.",
+        "Tabby cat under a van. She ran off when I got close.",
         seen_at=subtract_minutes(95),
         seen_location="Ash Road, by the allotments",
     )

@@ -12,14 +12,14 @@ import { foundPetText } from '@/i18n/found-pet'
 import { inboxText } from '@/i18n/inbox'
 import { hasErrorStatus } from '@/lib/api/errors'
 import type { SavedThread } from '@/lib/finder/saved-threads'
-import type { Message } from '@/lib/messages'
+import { formatThreadPreview } from '@/lib/messaging/message-text'
+import { listUnreadMessages, type FinderThread } from '@/lib/messaging/threads'
 import { requestConfirmation } from '@/store/confirmation-store'
 import { layout, spacing } from '@/theme'
 
-function formatPreview(lastMessage: Message | undefined, error: Error | null): string {
+function formatPreview(thread: FinderThread | undefined, error: Error | null): string {
   if (hasErrorStatus(error, 404)) return inboxText.deletedTitle
-  if (!lastMessage) return foundPetText.savedThreads.open
-  return lastMessage.from === 'finder' ? inboxText.ownMessage(lastMessage.body) : lastMessage.body
+  return thread ? formatThreadPreview(thread) : foundPetText.savedThreads.open
 }
 
 export function SavedThreadRow({ savedThread }: { savedThread: SavedThread }): ReactNode {
@@ -27,9 +27,8 @@ export function SavedThreadRow({ savedThread }: { savedThread: SavedThread }): R
   const navigation = useNavigation()
   const removal = useRemoveSavedThread()
   const { data: thread, error } = useFinderThread(threadToken)
-  const messages = thread?.messages ?? []
-  const unreadCount = messages.filter(({ from, readAt }) => from === 'owner' && !readAt).length
-  const preview = formatPreview(messages.at(-1), error)
+  const unreadCount = thread ? listUnreadMessages(thread).length : 0
+  const preview = formatPreview(thread, error)
   const spokenName = unreadCount > 0 ? commonText.tabWithBadge(petName, unreadCount) : petName
 
   async function confirmRemoval(): Promise<void> {

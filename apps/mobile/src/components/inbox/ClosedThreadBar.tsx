@@ -3,13 +3,11 @@ import type { ReactNode } from 'react'
 
 import { BottomBar, Button, Notice } from '@/components/ui'
 import { useSetAbuseReport } from '@/hooks/api/use-thread'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { inboxText } from '@/i18n/inbox'
-import { getViewerRole, type Thread } from '@/lib/messages'
+import { getViewerRole, type Thread } from '@/lib/messaging/threads'
 
 export function ClosedThreadBar({ thread }: { thread: Thread }): ReactNode {
   const report = useSetAbuseReport(thread)
-  useAnnouncement(inboxText.closed)
   return (
     <BottomBar>
       <Notice icon={Flag} message={inboxText.closed} />

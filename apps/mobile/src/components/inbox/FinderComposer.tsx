@@ -7,8 +7,8 @@ import { Chip, ChipScroller, Notice, PermissionNotice, TextInput } from '@/compo
 import { useLocationSharing, type LocationSharing } from '@/hooks/use-location-sharing'
 import { inboxText } from '@/i18n/inbox'
 import { publicProfileText } from '@/i18n/public-profile'
-import type { FinderThread, Message } from '@/lib/messages'
-import { CONTACT_INPUT_PROPS } from '@/lib/messaging/shared-contact'
+import { CONTACT_INPUT_PROPS } from '@/lib/finder/contact-form'
+import type { FinderThread, Message } from '@/lib/messaging/threads'
 
 import { ReplyComposer } from './ReplyComposer'
 

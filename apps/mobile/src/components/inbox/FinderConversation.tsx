@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Notice, ScreenHeader } from '@/components/ui'
 import { useMarkThreadRead } from '@/hooks/api/use-thread'
 import { inboxText } from '@/i18n/inbox'
-import type { FinderThread } from '@/lib/messages'
+import type { FinderThread } from '@/lib/messaging/threads'
 
 import { ConversationLayout } from './ConversationLayout'
 import { FinderComposer } from './FinderComposer'

@@ -7,7 +7,8 @@ import { Platform } from 'react-native'
 
 import { inboxText } from '@/i18n/inbox'
 import type { DistanceUnit } from '@/lib/distance'
-import { formatDay, formatTime, type Message } from '@/lib/messages'
+import { formatDay, formatTime } from '@/lib/messaging/message-text'
+import type { Message } from '@/lib/messaging/threads'
 import { parseSharedContact } from '@/lib/messaging/shared-contact'
 import {
   buildDirectionsUrl,

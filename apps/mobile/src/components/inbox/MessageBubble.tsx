@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button, Card, Notice, Text } from '@/components/ui'
 import { inboxText } from '@/i18n/inbox'
-import { formatTime, type Message } from '@/lib/messages'
+import { formatTime } from '@/lib/messaging/message-text'
+import type { Message } from '@/lib/messaging/threads'
 import { joinDetails } from '@/lib/text'
 import { fixedColors, radii, spacing } from '@/theme'
 

@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
 import { isSameDay } from 'date-fns/isSameDay'
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 
 import { Text } from '@/components/ui'
-import { formatDay, getViewerRole, type Message, type Thread } from '@/lib/messages'
+import { useAnnouncement } from '@/hooks/use-announcement'
+import { formatDay, formatThreadPreview } from '@/lib/messaging/message-text'
+import { getViewerRole, type Message, type Thread } from '@/lib/messaging/threads'
 import { layout, spacing } from '@/theme'
 
 import type { DistanceOrigin } from './MessageAttachments'
@@ -19,14 +21,23 @@ interface MessageListProps {
 
 export function MessageList({ thread, origin, header, footer }: MessageListProps): ReactNode {
   const listRef = useRef<FlashListRef<Message>>(null)
+  const previousHeight = useRef(Infinity)
   // Kept here, because a recycled row would pass its state on to another message.
   const [revealedIds, setRevealedIds] = useState<string[]>([])
   const viewerRole = getViewerRole(thread)
   const ownMessageCount = thread.messages.filter(({ from }) => from === viewerRole).length
+  useAnnouncement(formatThreadPreview(thread))
 
   useEffect(() => {
     listRef.current?.scrollToEnd()
   }, [ownMessageCount])
+
+  /** The keyboard or a growing composer shortens the list, which would hide the newest message. */
+  function keepEndVisible({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout
+    if (height < previousHeight.current) listRef.current?.scrollToEnd({ animated: false })
+    previousHeight.current = height
+  }
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<Message>): ReactElement {
     const previousMessage = thread.messages[index - 1]
@@ -56,8 +67,7 @@ export function MessageList({ thread, origin, header, footer }: MessageListProps
   }
 
   return (
-    // The keyboard or a growing composer shortens the list, which would hide the newest message.
-    <View style={layout.fill} onLayout={() => listRef.current?.scrollToEnd()}>
+    <View style={layout.fill} onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         data={thread.messages}

@@ -9,7 +9,7 @@ import { usePet } from '@/hooks/api/use-pets'
 import { useMarkThreadRead } from '@/hooks/api/use-thread'
 import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { inboxText } from '@/i18n/inbox'
-import type { OwnerThread } from '@/lib/messages'
+import type { OwnerThread } from '@/lib/messaging/threads'
 import { spacing } from '@/theme'
 
 import { ConversationLayout } from './ConversationLayout'

@@ -5,7 +5,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react'
 import { BottomSheet, IconButton, ListGroup, ListRow } from '@/components/ui'
 import { useSetAbuseReport } from '@/hooks/api/use-thread'
 import { inboxText } from '@/i18n/inbox'
-import { getViewerRole, type Thread } from '@/lib/messages'
+import { getViewerRole, type Thread } from '@/lib/messaging/threads'
 import { requestConfirmation } from '@/store/confirmation-store'
 
 /** `children` appear in the sheet above the report row. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Card, Icon, Text } from '@/components/ui'
 import { inboxText } from '@/i18n/inbox'
-import type { FinderThread } from '@/lib/messages'
+import type { FinderThread } from '@/lib/messaging/threads'
 import { layout, spacing } from '@/theme'
 
 import { PrivateLink } from './PrivateLink'

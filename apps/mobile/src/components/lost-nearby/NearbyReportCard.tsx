@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Clock from 'lucide-react-native/icons/clock'
+import Heart from 'lucide-react-native/icons/heart'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -21,11 +22,17 @@ interface NearbyReportCardProps {
   onPress: () => void
 }
 
-function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+interface DetailLineProps {
+  icon: LucideIcon
+  text: string
+  color?: 'onSurfaceVariant' | 'primary'
+}
+
+function DetailLine({ icon, text, color = 'onSurfaceVariant' }: DetailLineProps): ReactNode {
   return (
     <View style={[layout.row, styles.detailLine]}>
-      <Icon icon={icon} color="onSurfaceVariant" size={14} />
-      <Text variant="small" color="onSurfaceVariant" style={layout.fill}>
+      <Icon icon={icon} color={color} size={14} />
+      <Text variant="small" color={color} style={layout.fill}>
         {text}
       </Text>
     </View>
@@ -55,11 +62,11 @@ export function NearbyReportCard({
           <Pill label={distanceLabel} />
         </View>
         <Text variant="small" color="onSurfaceVariant" numberOfLines={2} style={styles.species}>
-          {report.isOwnPet && (
-            <Text variant="label" color="primary">{`${lostNearbyText.ownPet} · `}</Text>
-          )}
           {joinDetails(formatSpecies(report), report.breed)}
         </Text>
+        {report.isOwnPet && (
+          <DetailLine icon={Heart} color="primary" text={lostNearbyText.ownPet} />
+        )}
         {areaLabel && <DetailLine icon={MapPin} text={lostNearbyText.nearArea(areaLabel)} />}
         <DetailLine
           icon={Clock}

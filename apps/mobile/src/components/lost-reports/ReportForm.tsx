@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { PetAvatar } from '@/components/pets/PetAvatar'
-import { Button, FormError, FormScrollView, Notice, ScreenHeader, Text } from '@/components/ui'
+import { FormScrollView, Notice, ScreenHeader, SubmitButton, Text } from '@/components/ui'
 import { useSaveLostReport } from '@/hooks/api/use-lost-reports'
 import { useDiscardGuard } from '@/hooks/use-discard-guard'
 import { useFormSubmit } from '@/hooks/use-form-submit'
@@ -42,7 +42,7 @@ export function ReportForm({ pet }: { pet: Pet }): ReactNode {
   const { allowLeaving } = useDiscardGuard(
     report ? isDirty : Object.keys(dirtyFields).some(name => name !== 'location')
   )
-  const { submitForm, isSubmitting, submitCount, formError } = useFormSubmit(form, saveValues)
+  const submission = useFormSubmit(form, saveValues)
   const saveReport = useSaveLostReport(pet)
   const isDescriptionPublic = pet.publicFields.includes('lostDescription')
 
@@ -56,7 +56,8 @@ export function ReportForm({ pet }: { pet: Pet }): ReactNode {
     await saveReport.mutateAsync(buildReportFields(values))
     showToast(report ? lostReportText.updated : lostReportText.reported(pet.name))
     allowLeaving()
-    navigation.goBack()
+    // If the user left during the request, goBack would close another screen.
+    if (navigation.isFocused()) navigation.goBack()
   }
 
   /** A position takes seconds to arrive, so an early tap waits for it. */
@@ -66,24 +67,24 @@ export function ReportForm({ pet }: { pet: Pet }): ReactNode {
       await locationRequest.current
       setIsAwaitingLocation(false)
     }
-    if (navigation.isFocused()) submitForm()
+    if (navigation.isFocused()) submission.submitForm()
   }
 
   return (
     <>
       <ScreenHeader title={report ? lostReportText.editTitle : lostReportText.createTitle} />
       <FormScrollView
-        submitCount={submitCount}
+        submitCount={submission.submitCount}
         footer={
-          <>
-            <FormError message={formError} />
-            <Button
-              icon={report ? undefined : Megaphone}
-              label={report ? commonText.save : lostReportText.confirm}
-              isLoading={isAwaitingLocation || isSubmitting}
-              onPress={() => void confirmReport()}
-            />
-          </>
+          <SubmitButton
+            icon={report ? undefined : Megaphone}
+            label={report ? commonText.save : lostReportText.confirm}
+            submission={{
+              ...submission,
+              isSubmitting: isAwaitingLocation || submission.isSubmitting,
+              submitForm: () => void confirmReport(),
+            }}
+          />
         }
       >
         <View style={layout.row}>

@@ -45,6 +45,7 @@ export function LocationPicker({
 
   function selectDeviceLocation(): void {
     const request = deviceRequest.mutateAsync(undefined, { onSuccess: selectLocation })
+    // Also handles the rejection, which LocationErrorNotice shows.
     const settledRequest = Promise.allSettled([request])
     onRequestStart?.(settledRequest)
   }

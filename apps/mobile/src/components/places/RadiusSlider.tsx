@@ -6,7 +6,7 @@ import { Pill, PressableScale, Text } from '@/components/ui'
 import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { formatDistance, RADIUS_STEPS_KM, type RadiusKm } from '@/lib/distance'
 import { useServices } from '@/providers/ServicesProvider'
-import { layout, TOUCH_TARGET_SIZE, useAppTheme } from '@/theme'
+import { layout, spacing, TOUCH_TARGET_SIZE, useAppTheme } from '@/theme'
 
 interface RadiusSliderProps {
   label: string
@@ -27,7 +27,7 @@ export function RadiusSlider({ label, value, onChange }: RadiusSliderProps): Rea
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <View style={layout.row}>
         <Text variant="label" style={layout.fill}>
           {label}
@@ -73,7 +73,9 @@ export function RadiusSlider({ label, value, onChange }: RadiusSliderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET_SIZE },
+  // The lower part of each step's touch target is empty, and serves as the gap below.
+  container: { marginBottom: -spacing.md },
+  slider: { marginHorizontal: spacing.sm, height: TOUCH_TARGET_SIZE },
   steps: { flexDirection: 'row', justifyContent: 'space-between' },
   step: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, alignItems: 'center' },
 })

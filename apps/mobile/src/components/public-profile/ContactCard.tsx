@@ -7,11 +7,12 @@ import { StyleSheet, View } from 'react-native'
 import { LegalLinks } from '@/components/account/LegalLinks'
 import { Card, Chip, FormTextField, Icon, ListRow, Text } from '@/components/ui'
 import type { PublicProfile } from '@/hooks/api/use-public-profile'
+import type { LocationSharing } from '@/hooks/use-location-sharing'
 import { publicProfileText } from '@/i18n/public-profile'
 import type { ContactFormValues } from '@/lib/finder/contact-form'
 import { layout, spacing } from '@/theme'
 
-import { LocationSwitch, type LocationRequest } from './LocationSwitch'
+import { LocationSwitch } from './LocationSwitch'
 import { SenderFields } from './SenderFields'
 import { SightingFields } from './SightingFields'
 
@@ -20,10 +21,10 @@ const contactText = publicProfileText.contact
 interface ContactCardProps {
   profile: PublicProfile
   form: UseFormReturn<ContactFormValues>
-  locationRequest: LocationRequest
+  location: LocationSharing
 }
 
-export function ContactCard({ profile, form, locationRequest }: ContactCardProps): ReactNode {
+export function ContactCard({ profile, form, location }: ContactCardProps): ReactNode {
   const { control } = form
   const body = useWatch({ control, name: 'body' })
   const [isSightingOpen, setIsSightingOpen] = useState(false)
@@ -45,7 +46,7 @@ export function ContactCard({ profile, form, locationRequest }: ContactCardProps
         <Text role="heading" variant="title">
           {contactText.title}
         </Text>
-        <View role="radiogroup" style={layout.wrap}>
+        <View role="radiogroup" aria-label={contactText.presets} style={layout.wrap}>
           {presets.map(preset => (
             <Chip
               key={preset.label}
@@ -64,7 +65,7 @@ export function ContactCard({ profile, form, locationRequest }: ContactCardProps
           placeholder={contactText.bodyPlaceholder}
         />
       </View>
-      <LocationSwitch request={locationRequest} />
+      <LocationSwitch location={location} />
       {profile.lostReport && !isSightingOpen && (
         <ListRow
           icon={Clock}

@@ -1,31 +1,24 @@
-import type { UseMutationResult } from '@tanstack/react-query'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { PermissionNotice, SwitchRow } from '@/components/ui'
-import { useAnnouncement } from '@/hooks/use-announcement'
+import type { LocationSharing } from '@/hooks/use-location-sharing'
 import { publicProfileText } from '@/i18n/public-profile'
-import type { Coordinates } from '@/services/location'
-import { PermissionDeniedError } from '@/services/permissions'
 import { spacing } from '@/theme'
 
-export type LocationRequest = UseMutationResult<Coordinates, Error, void>
-
-/** Turns itself off after a failure, so that one tap retries. */
-export function LocationSwitch({ request }: { request: LocationRequest }): ReactNode {
-  const { label, statuses, permissionDenied } = publicProfileText.location
-  useAnnouncement(statuses[request.status])
+export function LocationSwitch({ location }: { location: LocationSharing }): ReactNode {
+  const { label, permissionDenied } = publicProfileText.location
   return (
     <>
       <SwitchRow
         icon={MapPin}
         label={label}
-        description={statuses[request.status]}
-        isOn={request.isPending || request.isSuccess}
-        onChange={isOn => (isOn ? request.mutate() : request.reset())}
+        description={location.statusText}
+        isOn={location.isOn}
+        onChange={location.setIsOn}
       />
-      {request.error instanceof PermissionDeniedError && (
+      {location.isDenied && (
         <View style={styles.notice}>
           <PermissionNotice message={permissionDenied} />
         </View>

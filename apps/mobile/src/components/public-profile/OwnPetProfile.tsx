@@ -24,7 +24,7 @@ export function OwnPetProfile({ profile, onOpenPet }: OwnPetProfileProps): React
         <ProfileDetails profile={profile} />
       </ScrollView>
       <BottomBar>
-        <Notice icon={Eye} message={publicProfileText.ownPet.message(profile.name)} />
+        <Notice icon={Eye} message={publicProfileText.ownPet.message} />
         <Button icon={PawPrint} label={publicProfileText.ownPet.action} onPress={onOpenPet} />
       </BottomBar>
     </>

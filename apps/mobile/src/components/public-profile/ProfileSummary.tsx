@@ -1,34 +1,24 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes'
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { PetPicture } from '@/components/pets/PetPicture'
 import { Icon, Notice, Text } from '@/components/ui'
 import type { PublicProfile } from '@/hooks/api/use-public-profile'
 import { useCurrentTime } from '@/hooks/use-current-time'
 import { petText } from '@/i18n/pets'
 import { publicProfileText } from '@/i18n/public-profile'
 import type { Schemas } from '@/lib/api/types'
+import { formatElapsedTime } from '@/lib/lost-reports/status-text'
 import { formatSpecies } from '@/lib/pets/species'
 import { joinDetails } from '@/lib/text'
-import { useServices } from '@/providers/ServicesProvider'
 import { layout, spacing, useAppTheme } from '@/theme'
 
-const PHOTO_WIDTH = 1280
-
-function formatTimeAgo(timestamp: string, now: Date): string {
-  if (differenceInMinutes(now, timestamp) < 1) return publicProfileText.justNow
-  return publicProfileText.timeAgo(
-    formatDistanceStrict(timestamp, now, { roundingMethod: 'floor' })
-  )
-}
+import { PublicPetPicture } from './PublicPetPicture'
 
 function LostBanner({ report }: { report: Schemas['PublicLostReportResponse'] }): ReactNode {
   const { colors } = useAppTheme()
-  const timeAgo = formatTimeAgo(report.lastSeenAt, useCurrentTime())
+  const elapsedTime = formatElapsedTime(report.lastSeenAt, useCurrentTime())
   return (
     <View style={[layout.row, styles.banner, { backgroundColor: colors.error }]}>
       <Icon icon={TriangleAlert} color="onError" />
@@ -36,22 +26,21 @@ function LostBanner({ report }: { report: Schemas['PublicLostReportResponse'] })
         <Text variant="small" weight="bold" color="onError">
           {publicProfileText.lost}
         </Text>
-        {` · ${publicProfileText.lastSeen(report.area?.label, timeAgo)}`}
+        {` · ${publicProfileText.lastSeen(report.area?.label, elapsedTime)}`}
       </Text>
     </View>
   )
 }
 
 export function ProfileSummary({ profile }: { profile: PublicProfile }): ReactNode {
-  const { http } = useServices()
   const { photoPath, lostReport, medicalAlert } = profile
   return (
     <View style={layout.stack}>
       <View style={styles.fullWidth}>
         {lostReport && <LostBanner report={lostReport} />}
-        <PetPicture
-          source={photoPath ? { uri: `${http.baseUrl}${photoPath}?w=${PHOTO_WIDTH}` } : null}
-          species={profile.species}
+        <PublicPetPicture
+          pet={profile}
+          photoWidth={1280}
           iconSize={72}
           style={photoPath ? styles.photo : styles.illustration}
         />

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form'
 import { View } from 'react-native'
 import { z } from 'zod'
 
-import { Button, Chip, Field, FormError, FormTextField, Text } from '@/components/ui'
+import { Chip, Field, FormTextField, SubmitButton, Text } from '@/components/ui'
 import { useReportProfile } from '@/hooks/api/use-public-profile'
 import { useFormSubmit } from '@/hooks/use-form-submit'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
@@ -31,7 +31,7 @@ export function ReportProfileForm({ code, onSent }: ReportProfileFormProps): Rea
   const { field, fieldState } = useController({ control: form.control, name: 'reason' })
   const report = useReportProfile(code)
   const getReportId = useIdempotencyKey()
-  const { submitForm, isSubmitting, formError } = useFormSubmit(form, async values => {
+  const submission = useFormSubmit(form, async values => {
     await report.mutateAsync({
       ...values,
       id: getReportId(values),
@@ -60,8 +60,7 @@ export function ReportProfileForm({ code, onSent }: ReportProfileFormProps): Rea
         </View>
       </Field>
       <FormTextField multiline control={form.control} name="details" label={reportText.details} />
-      <FormError message={formError} />
-      <Button label={reportText.send} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton submission={submission} label={reportText.send} />
     </>
   )
 }

@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form'
 
 import { FormTextField } from '@/components/ui'
 import { publicProfileText } from '@/i18n/public-profile'
-import type { ContactFormValues } from '@/lib/finder/contact-form'
+import { CONTACT_INPUT_PROPS, type ContactFormValues } from '@/lib/finder/contact-form'
 
 export function SenderFields({ control }: { control: Control<ContactFormValues> }): ReactNode {
   const { senderName, contactShared, contactHint } = publicProfileText.contact
@@ -21,10 +21,7 @@ export function SenderFields({ control }: { control: Control<ContactFormValues> 
         name="contactShared"
         label={contactShared}
         hint={contactHint}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="tel"
-        autoCorrect={false}
+        {...CONTACT_INPUT_PROPS}
       />
     </>
   )

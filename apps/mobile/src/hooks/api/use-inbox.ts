@@ -4,24 +4,27 @@ import { useCallback } from 'react'
 import { useQueuedOperations } from '@/hooks/use-outbox'
 import { getResponseData } from '@/lib/api/client'
 import { queryKeys } from '@/lib/cache/query-keys'
-import type { InboxThread } from '@/lib/messages'
-import { isPetOperation } from '@/lib/pets/apply-operations'
+import type { InboxThread } from '@/lib/messaging/threads'
+import type { Operation } from '@/lib/outbox/operations'
 import { useSession } from '@/providers/SessionProvider'
+
+function isPetDeletion(
+  operation: Operation
+): operation is Extract<Operation, { type: 'deletePet' }> {
+  return operation.type === 'deletePet'
+}
 
 /** Returns the user's threads, without those of a pet whose deletion is queued. */
 export function useInbox({ refetchOnMount = false } = {}): UseQueryResult<InboxThread[]> {
   const { api } = useSession()
-  const operations = useQueuedOperations(isPetOperation)
+  const deletions = useQueuedOperations(isPetDeletion)
   const omitDeletedThreads = useCallback(
-    (threads: InboxThread[]) => {
-      const deletedPetIds = operations
-        .filter(({ type }) => type === 'deletePet')
-        .map(({ petId }) => petId)
-      return threads.filter(
-        thread => thread.viewerRole === 'finder' || !deletedPetIds.includes(thread.petId)
-      )
-    },
-    [operations]
+    (threads: InboxThread[]) =>
+      threads.filter(
+        thread =>
+          thread.viewerRole === 'finder' || !deletions.some(({ petId }) => petId === thread.petId)
+      ),
+    [deletions]
   )
   return useQuery({
     queryKey: queryKeys.inbox,

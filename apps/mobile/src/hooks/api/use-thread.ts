@@ -14,12 +14,12 @@ import { hasErrorStatus } from '@/lib/api/errors'
 import type { Schemas } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
 import {
-  getViewerRole,
+  listUnreadMessages,
   type FinderThread,
   type Message,
   type OwnerThread,
   type Thread,
-} from '@/lib/messages'
+} from '@/lib/messaging/threads'
 import { createThreadClient } from '@/lib/messaging/thread-client'
 import { useApi } from '@/providers/SessionProvider'
 import { showErrorToast } from '@/store/toast-store'
@@ -86,9 +86,7 @@ export function useMarkThreadRead(thread: Thread): void {
     mutationFn: client.markRead,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.inbox }),
   })
-  const lastUnreadId = thread.messages
-    .filter(({ from, readAt }) => from !== getViewerRole(thread) && !readAt)
-    .at(-1)?.id
+  const lastUnreadId = listUnreadMessages(thread).at(-1)?.id
 
   // A change of isOnline repeats a request that failed offline.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type { FinderThread } from '@/lib/messages'
+import type { FinderThread } from '@/lib/messaging/threads'
 import type { Storage } from '@/services/storage'
 
 const KEY_PREFIX = 'saved-thread-v1:'

@@ -8,12 +8,14 @@ import type { SelectedLocation } from '@/lib/device-location'
 import { DEFAULT_RADIUS_KM, RADIUS_STEPS_KM } from '@/lib/distance'
 import { createTextSchema } from '@/lib/validation'
 
+/** The value of a LastSeenField. Null stands for the moment of sending. */
+export const seenAtSchema = z
+  .date()
+  .refine(date => date <= new Date(), lostReportText.futureTime)
+  .nullable()
+
 export const reportFormSchema = z.object({
-  /** Null stands for the moment of sending. */
-  lastSeenAt: z
-    .date()
-    .refine(date => date <= new Date(), lostReportText.futureTime)
-    .nullable(),
+  lastSeenAt: seenAtSchema,
   location: z.custom<SelectedLocation | null>(Boolean, placesText.locationRequired),
   radiusKm: z.literal(RADIUS_STEPS_KM),
   description: createTextSchema(maxLengths.LostReportCreateRequest.description),

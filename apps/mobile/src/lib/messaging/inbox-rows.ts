@@ -1,4 +1,4 @@
-import type { InboxThread } from '@/lib/messages'
+import type { InboxThread } from './threads'
 
 export type InboxRow = { key: string } & (
   | { type: 'petHeading'; petId: string; petName: string }

@@ -1,7 +1,8 @@
 import { getResponseData, type ApiClient } from '@/lib/api/client'
 import type { Schemas } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
-import type { Message, Thread } from '@/lib/messages'
+
+import type { Message, Thread } from './threads'
 
 export interface ThreadClient {
   queryKey: string[]

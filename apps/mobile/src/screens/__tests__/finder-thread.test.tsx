@@ -11,7 +11,7 @@ import {
   renderSignedOutApp,
   triggerEvent,
 } from '@/__tests__/render-app'
-import type { FinderThread } from '@/lib/messages'
+import type { FinderThread } from '@/lib/messaging/threads'
 import type { ScreenProps } from '@/navigation/types'
 
 import { WelcomeScreen } from '../WelcomeScreen'

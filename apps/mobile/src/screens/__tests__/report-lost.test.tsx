@@ -12,6 +12,7 @@ import {
 } from '@/__tests__/render-app'
 
 const SEARCH_DEBOUNCE_MS = 200
+const DELAY_MS = 3000
 const CONFIRM_LABEL = 'Confirm and alert neighbours'
 const DESCRIPTION_LABEL = 'What should people know?'
 
@@ -32,6 +33,10 @@ async function reportOpenPet() {
   await pressButton(CONFIRM_LABEL)
 }
 
+function waitForDelay() {
+  return new Promise(resolve => setTimeout(resolve, DELAY_MS))
+}
+
 function listReportBodies() {
   return services.http.listRequests('POST /pets/{pet_id}/lost-reports').map(({ body }) => body)
 }
@@ -46,18 +51,15 @@ test('two taps report the pet at the device’s position', async () => {
 })
 
 describe('confirming before the position arrives', () => {
-  const POSITION_DELAY_MS = 3000
-
   beforeEach(async () => {
     const { coordinates } = services.location
-    services.location.getCurrentCoordinates = () =>
-      new Promise(resolve => setTimeout(() => resolve(coordinates), POSITION_DELAY_MS))
+    services.location.getCurrentCoordinates = () => waitForDelay().then(() => coordinates)
     await openReportForm()
     await pressButton(CONFIRM_LABEL)
   })
 
   test('sends the report once it arrives', async () => {
-    await advanceTime(POSITION_DELAY_MS)
+    await advanceTime(DELAY_MS)
 
     expect(listReportBodies()).toMatchObject([services.location.coordinates])
   })
@@ -65,10 +67,22 @@ describe('confirming before the position arrives', () => {
   test('sends nothing if the user goes back meanwhile', async () => {
     await pressButton('Back')
 
-    await advanceTime(POSITION_DELAY_MS)
+    await advanceTime(DELAY_MS)
 
     expect(listReportBodies()).toEqual([])
   })
+})
+
+test('a response that arrives after going back leaves the pet open', async () => {
+  await openReportForm()
+  const sendRequest = services.http.sendRequest.bind(services.http)
+  services.http.sendRequest = request => waitForDelay().then(() => sendRequest(request))
+  await pressButton(CONFIRM_LABEL)
+  await pressButton('Back')
+
+  await advanceTime(DELAY_MS)
+
+  expect(screen.getByRole('button', { name: 'Mark as found' })).toBeOnTheScreen()
 })
 
 test('a refused position request keeps the typed address', async () => {

@@ -3,10 +3,11 @@ import { buildMessage, insertThread } from '@dev/fakes/api/messaging'
 import { insertPet } from '@dev/fakes/api/pets'
 import { FakeServices } from '@dev/fakes/services'
 import { screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { fillField, pressButton, renderApp, triggerEvent } from '@/__tests__/render-app'
 import type { Schemas } from '@/lib/api/types'
-import type { Message } from '@/lib/messages'
+import type { Message } from '@/lib/messaging/threads'
 
 const SEND_ROUTE = 'POST /threads/{thread_id}/messages'
 const LAST_SEEN_POINT = { lat: 53.8193, lng: -1.5825 }
@@ -156,6 +157,19 @@ test('each day has one separator', async () => {
   await emitThreadChange()
 
   expect(screen.getAllByRole('heading', { name: /Yesterday|Today/ })).toHaveLength(2)
+})
+
+test.each([
+  [false, 'By the gate'],
+  [true, 'Message held back'],
+])('a new message with isQuarantined=%s is announced as "%s"', async (isQuarantined, expected) => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility')
+  const thread = await openThread()
+  thread.messages.push(buildMessage({ body: 'By the gate', isQuarantined }))
+
+  await emitThreadChange()
+
+  expect(announce).toHaveBeenLastCalledWith(expected)
 })
 
 test('a quarantined message shows its coordinates but no text', async () => {

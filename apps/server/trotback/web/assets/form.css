@@ -13,6 +13,15 @@ button {
 textarea {
   resize: vertical;
 }
+select {
+  appearance: none;
+  grid-area: 2 / 1;
+}
+select + svg {
+  grid-area: 2 / 1;
+  margin: auto 12px auto auto;
+  pointer-events: none;
+}
 ::placeholder {
   color: var(--text-secondary);
   opacity: 1;

@@ -26,7 +26,7 @@
 {% endmacro %}
 
 {% macro render_sighting_fields(form) %}
-<details class="sighting"{% if form.values.get("seenLocation") or form.values.get("seenMinutesAgo") %} open{% endif %}>
+<details{% if form.values.get("seenLocation") or form.values.get("seenMinutesAgo") %} open{% endif %}>
   <summary class="switch-row">{{ render_icon("clock") }}<span>Seen earlier or elsewhere?</span>{{ render_icon("chevron-down") }}</summary>
   <div class="stack">
     <label class="field">When
@@ -35,6 +35,7 @@
         <option value="{{ minutes }}"{% if form.values.get("seenMinutesAgo") == minutes %} selected{% endif %}>{{ label }}</option>
         {% endfor %}
       </select>
+      {{ render_icon("chevron-down") }}
     </label>
     <label class="field">Where
       <input name="seenLocation" placeholder="Street or landmark" autocomplete="off"

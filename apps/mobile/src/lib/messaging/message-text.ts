@@ -5,18 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear'
 
 import { inboxText } from '@/i18n/inbox'
 
-import type { Schemas } from './api/types'
-
-export type Message = Schemas['MessageResponse']
-export type ParticipantRole = Schemas['ParticipantRole']
-export type InboxThread = Schemas['InboxResponse']['items'][number]
-export type OwnerThread = Schemas['ThreadResponse']
-export type FinderThread = Schemas['FinderThreadResponse']
-export type Thread = OwnerThread | FinderThread
-
-export function getViewerRole(thread: Thread): ParticipantRole {
-  return 'threadToken' in thread ? 'finder' : 'owner'
-}
+import { getViewerRole, type InboxThread, type Thread } from './threads'
 
 /** Returns "Now", "2 min", "1 h", "3 Nov" or, in another year, "Nov 2025". */
 export function formatMessageAge(sentAt: string, now = new Date()): string {
@@ -43,8 +32,13 @@ export function formatDay(
   return format(timestamp, isSameYear(now, timestamp) ? 'EEE d MMM' : 'd MMM yyyy')
 }
 
-export function formatThreadPreview({ isClosed, lastMessage, viewerRole }: InboxThread): string {
-  if (isClosed) return inboxText.closed
+/** Describes the newest event of `thread`, without the text of a quarantined message. */
+export function formatThreadPreview(thread: InboxThread | Thread): string {
+  const lastMessage = 'messages' in thread ? thread.messages.at(-1) : thread.lastMessage
+  if (thread.isClosed) return inboxText.closed
+  if (!lastMessage) return ''
   if (lastMessage.isQuarantined) return inboxText.quarantine.preview
-  return lastMessage.from === viewerRole ? inboxText.ownMessage(lastMessage.body) : lastMessage.body
+  return lastMessage.from === getViewerRole(thread)
+    ? inboxText.ownMessage(lastMessage.body)
+    : lastMessage.body
 }
