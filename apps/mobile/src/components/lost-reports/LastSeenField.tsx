@@ -4,9 +4,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { DatePickerModal, Field, Icon, IconButton, PressableScale, Text } from '@/components/ui'
+import { FieldButton } from '@/components/places/FieldButton'
+import { DatePickerModal, Field, Icon, IconButton, Text } from '@/components/ui'
 import { lostReportText } from '@/i18n/lost-reports'
-import { layout, radii, spacing, useAppTheme } from '@/theme'
+import { layout, spacing } from '@/theme'
 
 interface LastSeenFieldProps {
   label: string
@@ -17,10 +18,8 @@ interface LastSeenFieldProps {
 }
 
 export function LastSeenField({ label, value, error, onChange }: LastSeenFieldProps): ReactNode {
-  const { colors } = useAppTheme()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const valueText = value ? format(value, 'd MMM, HH:mm') : lostReportText.justNow
-  const borderColor = error ? colors.error : colors.outline
 
   function closePicker(date: Date | null): void {
     setIsPickerOpen(false)
@@ -30,18 +29,19 @@ export function LastSeenField({ label, value, error, onChange }: LastSeenFieldPr
   return (
     <Field label={label} error={error}>
       <View style={[layout.row, styles.row]}>
-        <PressableScale
-          aria-label={`${label}: ${valueText}`}
-          pressedScale={0.98}
-          onPress={() => setIsPickerOpen(true)}
-          style={[layout.row, styles.button, { backgroundColor: colors.surface, borderColor }]}
-        >
-          <Icon icon={Clock} />
-          <Text style={layout.fill}>{valueText}</Text>
-          <Text variant="label" color="primary">
-            {lostReportText.change}
-          </Text>
-        </PressableScale>
+        <View style={layout.fill}>
+          <FieldButton
+            aria-label={`${label}: ${valueText}`}
+            borderColor={error ? 'error' : 'outline'}
+            onPress={() => setIsPickerOpen(true)}
+          >
+            <Icon icon={Clock} />
+            <Text style={layout.fill}>{valueText}</Text>
+            <Text variant="label" color="primary">
+              {lostReportText.change}
+            </Text>
+          </FieldButton>
+        </View>
         {value && (
           <IconButton
             icon={RotateCcw}
@@ -65,12 +65,4 @@ export function LastSeenField({ label, value, error, onChange }: LastSeenFieldPr
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
-  button: {
-    flex: 1,
-    gap: 10,
-    minHeight: 48,
-    paddingHorizontal: 13,
-    borderWidth: 1,
-    borderRadius: radii.control,
-  },
 })

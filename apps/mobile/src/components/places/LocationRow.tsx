@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 
-import { Icon, PressableScale, Text } from '@/components/ui'
-import { layout, radii, spacing, useAppTheme } from '@/theme'
+import { Icon, Text } from '@/components/ui'
+import { layout, useAppTheme } from '@/theme'
+
+import { FieldButton } from './FieldButton'
 
 interface LocationRowProps {
   icon: LucideIcon
@@ -25,14 +27,12 @@ export function LocationRow({
   onPress,
 }: LocationRowProps): ReactNode {
   const { colors } = useAppTheme()
-  const borderColor = isSelected ? colors.primary : colors.outline
   return (
-    <PressableScale
+    <FieldButton
       aria-busy={isLoading}
       accessibilityHint={hint}
-      pressedScale={0.98}
+      borderColor={isSelected ? 'primary' : 'outline'}
       onPress={onPress}
-      style={[layout.row, styles.row, { backgroundColor: colors.surface, borderColor }]}
     >
       <Icon icon={icon} color="primary" />
       <Text weight="medium" color={isSelected ? 'primary' : 'onSurface'} style={layout.fill}>
@@ -40,17 +40,6 @@ export function LocationRow({
       </Text>
       {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
       {!isLoading && trailingIcon && <Icon icon={trailingIcon} color="primary" />}
-    </PressableScale>
+    </FieldButton>
   )
 }
-
-const styles = StyleSheet.create({
-  row: {
-    gap: 10,
-    minHeight: 48,
-    paddingHorizontal: 13,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.control,
-  },
-})

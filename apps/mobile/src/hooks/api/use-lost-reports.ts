@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { getResponseData } from '@/lib/api/client'
 import type { Pet, Schemas } from '@/lib/api/types'
@@ -26,20 +26,30 @@ function cacheLostReport(
 export function useSaveLostReport(pet: Pet): UseMutationResult<void, Error, ReportFields> {
   const { api, cache, outbox } = useSession()
   const [reportId] = useState(() => pet.lostReport?.id ?? generateId())
+  const createAttemptCount = useRef(0)
+
+  async function createReport(fields: ReportFields): Promise<void> {
+    createAttemptCount.current += 1
+    const params = { path: { pet_id: pet.id } }
+    const body = { ...fields, id: reportId }
+    const request = api.POST('/pets/{pet_id}/lost-reports', { params, body })
+    await cacheLostReport(cache, pet.id, await getResponseData(request))
+  }
+
+  async function updateReport(fields: ReportFields): Promise<void> {
+    const params = { path: { report_id: reportId } }
+    const body = { ...fields, lastSeenAt: fields.lastSeenAt ?? new Date().toISOString() }
+    const request = api.PATCH('/lost-reports/{report_id}', { params, body })
+    await cacheLostReport(cache, pet.id, await getResponseData(request))
+  }
+
   return useMutation({
     mutationFn: async fields => {
       await waitForReportPrerequisites(outbox, pet.id)
-      const request =
-        pet.lostReport?.id === reportId
-          ? api.PATCH('/lost-reports/{report_id}', {
-              params: { path: { report_id: reportId } },
-              body: { ...fields, lastSeenAt: fields.lastSeenAt ?? new Date().toISOString() },
-            })
-          : api.POST('/pets/{pet_id}/lost-reports', {
-              params: { path: { pet_id: pet.id } },
-              body: { ...fields, id: reportId },
-            })
-      await cacheLostReport(cache, pet.id, await getResponseData(request))
+      if (pet.lostReport?.id === reportId) return updateReport(fields)
+      await createReport(fields)
+      // A failed attempt may have reached the server, which ignores the fields of a replay.
+      if (createAttemptCount.current > 1) await updateReport(fields)
     },
   })
 }

@@ -151,6 +151,20 @@ test('reporting offline keeps the form', async () => {
   expect(screen.getByDisplayValue('Red collar')).toBeOnTheScreen()
 })
 
+test('an edit after a failed attempt is also sent as an update', async () => {
+  const clearError = services.http.scriptError('POST /pets/{pet_id}/lost-reports', 503)
+  await openReportForm()
+  await pressButton(CONFIRM_LABEL)
+  clearError()
+
+  await fillField(DESCRIPTION_LABEL, 'Red collar')
+  await pressButton(CONFIRM_LABEL)
+
+  expect(services.http.listRequests('PATCH /lost-reports/{report_id}')).toMatchObject([
+    { body: { description: 'Red collar' } },
+  ])
+})
+
 test('leaving an untouched form needs no confirmation', async () => {
   await openReportForm()
 
