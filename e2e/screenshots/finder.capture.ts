@@ -91,6 +91,7 @@ test('profile states', async ({ page, owner }) => {
   await captureScreen(page, 'public-profile-inactive')
   await openApp(page, owner)
   await page.goto(`/t/${pet.tag.code}`)
+  await page.getByText('Go to my pet').waitFor()
   await captureScreen(page, 'public-profile-own-pet')
   await page.route('**/viewer', () => undefined)
   await page.reload()

@@ -2,9 +2,9 @@ export const foundPetText = {
   title: 'I found a pet',
   scanner: {
     introTitle: 'Is there a tag on the collar?',
-    introMessage: 'Scan it to message the owner. You need no account.',
+    introMessage: 'Scan it to message the owner.',
     start: 'Scan the tag',
-    instruction: 'Point the camera at the QR code',
+    instruction: 'Point at the QR code',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
     permissionDenied:

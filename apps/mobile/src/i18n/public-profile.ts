@@ -48,8 +48,7 @@ export const publicProfileText = {
       success: 'Location added',
       error: 'Couldn’t get it. You can still send.',
     },
-    permissionDenied:
-      'Trotback can’t use your location. Say where you are in your message, or allow location in Settings.',
+    permissionDenied: 'Allow location in Settings, or say where you are in your message.',
     sentWithout: 'Sent without your location. Tell the owner where you are.',
   },
   report: {

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Phone from 'lucide-react-native/icons/phone'
 import { useState, type ReactNode } from 'react'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { Chip, ChipScroller, Notice, PermissionNotice, TextInput } from '@/components/ui'
 import { useLocationSharing, type LocationSharing } from '@/hooks/use-location-sharing'
@@ -24,6 +25,8 @@ function LocationFailure({ location }: { location: LocationSharing }): ReactNode
 /** Lets a finder attach their location and contact details to a follow-up message. */
 export function FinderComposer({ thread }: { thread: FinderThread }): ReactNode {
   const location = useLocationSharing()
+  // A small phone has no room for a notice between the header and the keyboard.
+  const showsNotices = useKeyboardState(state => !state.isVisible)
   // Null while the contact input is hidden.
   const [contactText, setContactText] = useState<string | null>(null)
   const contactShared = contactText?.trim() || undefined
@@ -42,10 +45,10 @@ export function FinderComposer({ thread }: { thread: FinderThread }): ReactNode 
       attachments={{ ...location.coordinates, contactShared, body: defaultBody }}
       onSent={clearAttachments}
     >
-      {thread.remainingMessageCount === 1 && contactText === null && (
+      {showsNotices && thread.remainingMessageCount === 1 && (
         <Notice tone="warning" icon={Clock} message={followUpText.lastMessageHint} />
       )}
-      <LocationFailure location={location} />
+      {showsNotices && <LocationFailure location={location} />}
       <ChipScroller>
         <Chip
           role="checkbox"

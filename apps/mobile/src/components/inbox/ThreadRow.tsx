@@ -58,7 +58,7 @@ export function ThreadRow({ thread, isFirst, isLast, now }: ThreadRowProps): Rea
         )}
         <View style={layout.fill}>
           <View style={layout.row}>
-            <Text variant="subtitle" numberOfLines={1} style={layout.fill}>
+            <Text variant="subtitle" numberOfLines={2} style={layout.fill}>
               {title}
             </Text>
             <Text

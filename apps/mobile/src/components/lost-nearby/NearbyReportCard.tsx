@@ -32,7 +32,7 @@ function DetailLine({ icon, text, color = 'onSurfaceVariant' }: DetailLineProps)
   return (
     <View style={[layout.row, styles.detailLine]}>
       <Icon icon={icon} color={color} size={14} />
-      <Text variant="small" color={color} style={layout.fill}>
+      <Text variant="small" color={color} numberOfLines={2} style={layout.fill}>
         {text}
       </Text>
     </View>

@@ -9,7 +9,7 @@ import { useDistanceUnit } from '@/hooks/use-distance-unit'
 import { lostNearbyText } from '@/i18n/lost-nearby'
 import type { SelectedLocation } from '@/lib/device-location'
 import { formatDistance, type RadiusKm } from '@/lib/distance'
-import { layout, TOUCH_TARGET_SIZE } from '@/theme'
+import { layout, spacing, TOUCH_TARGET_SIZE } from '@/theme'
 
 interface SearchAreaButtonProps {
   location: SelectedLocation
@@ -39,5 +39,11 @@ export function SearchAreaButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', gap: 6, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE },
+  button: {
+    alignSelf: 'flex-start',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.sm,
+  },
 })

@@ -19,7 +19,7 @@
     {% else %}
     <span class="disc">{{ render_icon(thread.species) }}</span>
     {% endif %}
-    <div><h1>{{ thread.pet_name }}</h1><small>Your private conversation with the owner</small></div>
+    <div><h1>{{ thread.pet_name }}</h1><small>Private, with the owner</small></div>
   </header>
   <div class="stack" id="messages" role="log" aria-label="Messages">
     {% for message in thread.messages %}
