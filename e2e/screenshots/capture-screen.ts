@@ -10,7 +10,11 @@ function enlargeText() {
   const sizes = [
     ...document.querySelectorAll<HTMLElement>('#root :is([dir], input, textarea, span)'),
   ]
-    .filter(element => !element.dataset.isEnlarged && !element.closest('[aria-hidden="true"]'))
+    .filter(
+      element =>
+        !element.dataset.isEnlarged &&
+        !element.closest('[aria-hidden="true"]:not(:has(+ textarea))')
+    )
     .map(element => ({ element, fontSize: parseFloat(getComputedStyle(element).fontSize) }))
   for (const { element, fontSize } of sizes) {
     const scale = fontSize < 12 ? 1.2 : fontSize <= 16 ? 2 : 1.5
