@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import Eye from 'lucide-react-native/icons/eye'
 import QrCode from 'lucide-react-native/icons/qr-code'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card, CountBadge, IconDisc, PressableScale, Text } from '@/components/ui'
@@ -26,7 +26,12 @@ interface ThreadRowProps {
 }
 
 /** One slice of its group's card, so that the list can recycle each row. */
-export function ThreadRow({ thread, isFirst, isLast, now }: ThreadRowProps): ReactNode {
+export const ThreadRow = memo(function ThreadRow({
+  thread,
+  isFirst,
+  isLast,
+  now,
+}: ThreadRowProps): ReactNode {
   const navigation = useNavigation()
   const isOwner = thread.viewerRole === 'owner'
   const isUnread = thread.unreadCount > 0
@@ -84,7 +89,7 @@ export function ThreadRow({ thread, isFirst, isLast, now }: ThreadRowProps): Rea
       </PressableScale>
     </Card>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: { padding: spacing.lg },
