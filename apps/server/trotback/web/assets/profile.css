@@ -38,11 +38,15 @@
 .details div {
   align-items: baseline;
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 0 12px;
   padding: 12px 14px;
 }
 .details div + div {
   border-top: 1px solid var(--outline-variant);
+}
+.details dd {
+  flex: 1 1 8rem;
 }
 .details dt {
   color: var(--text-secondary);
