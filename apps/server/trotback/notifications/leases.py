@@ -7,7 +7,7 @@ no row lock. If the worker crashes, the lease expires and the row is sent again.
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select, update
 
 from trotback.clock import get_current_time
 from trotback.database import db
@@ -29,8 +29,12 @@ def lease_due_notifications(transport: Transport, limit: int) -> Sequence[Outbox
         .limit(limit)
         .with_for_update(skip_locked=True)
     ).all()
-    for notification in notifications:
-        notification.next_attempt_at = now + LEASE_DURATION
+    if leased_ids := [notification.id for notification in notifications]:
+        db.session.execute(
+            update(OutboxNotification)
+            .where(OutboxNotification.id.in_(leased_ids))
+            .values(next_attempt_at=now + LEASE_DURATION)
+        )
     db.session.commit()
     return notifications
 
@@ -44,12 +48,14 @@ def release_leases(*, finished_ids: Sequence[int] = (), retry_ids: Sequence[int]
         .where(OutboxNotification.id.in_([*finished_ids, *retry_ids]))
         .with_for_update(skip_locked=True)
     ).all()
+    deleted_ids = []
     for notification in notifications:
         if notification.id in retry_ids and now - notification.created_at < MAX_RETRY_AGE:
             notification.next_attempt_at = now + compute_backoff(notification)
             notification.attempt_count += 1
         else:
-            db.session.delete(notification)
+            deleted_ids.append(notification.id)
+    db.session.execute(delete(OutboxNotification).where(OutboxNotification.id.in_(deleted_ids)))
     db.session.commit()
 
 
