@@ -163,16 +163,10 @@ def upgrade() -> None:
             ["owner_id"], ["users.id"], name=op.f("fk_pets_owner_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pets")),
+        sa.UniqueConstraint("id", "species", name=op.f("uq_pets_id_species")),
     )
     op.create_index(op.f("ix_pets_cover_photo_id"), "pets", ["cover_photo_id"], unique=False)
     op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
-    op.create_index(
-        op.f("ix_pets_species_id"),
-        "pets",
-        ["species", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'lost'"),
-    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -204,6 +198,7 @@ def upgrade() -> None:
         "lost_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("species", sa.Text(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -240,7 +235,11 @@ def upgrade() -> None:
         sa.Column("scan_count", sa.Integer(), nullable=False),
         sa.Column("last_scan_alert_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["pet_id"], ["pets.id"], name=op.f("fk_lost_reports_pet_id"), ondelete="CASCADE"
+            ["pet_id", "species"],
+            ["pets.id", "pets.species"],
+            name=op.f("fk_lost_reports_pet_id"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lost_reports")),
         sa.UniqueConstraint("public_code", name=op.f("uq_lost_reports_public_code")),
@@ -264,6 +263,13 @@ def upgrade() -> None:
         op.f("ix_lost_reports_public_lat_public_lng"),
         "lost_reports",
         ["public_lat", "public_lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_lost_reports_species_public_lat_public_lng"),
+        "lost_reports",
+        ["species", "public_lat", "public_lng"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
     )

@@ -26,7 +26,7 @@ def create_lost_report(pet=None, lat=53.8194, lng=-1.5804, **columns):
         "area_label": "Headingley",
         "radius_km": 10,
     }
-    report = LostReport(pet_id=pet.id, lat=lat, lng=lng, **defaults | columns)
+    report = LostReport(pet_id=pet.id, species=pet.species, lat=lat, lng=lng, **defaults | columns)
     if report.status != LostReportStatus.RESOLVED:
         pet.status = PetStatus.LOST
     db.session.add(report)

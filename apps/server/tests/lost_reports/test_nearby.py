@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.factories.edits import build_edit_body
 from tests.factories.lost_reports import create_lost_report
 from tests.factories.pets import create_pet
 from trotback.clock import get_current_time
@@ -54,6 +55,15 @@ def test_rows_are_ordered_by_distance_then_recency(owner_client):
 def test_species_filter_omits_other_species(owner_client):
     create_report_at(1, create_pet(species="dog"))
     create_report_at(2, create_pet(species="cat"))
+
+    assert [row["species"] for row in list_rows(owner_client, species="cat")] == ["cat"]
+
+
+def test_species_filter_follows_edit_of_lost_pet(owner_client, owner):
+    pet = create_pet(owner, species="dog")
+    create_report_at(1, pet)
+
+    owner_client.patch(f"/pets/{pet.id}", json=build_edit_body(species="cat"))
 
     assert [row["species"] for row in list_rows(owner_client, species="cat")] == ["cat"]
 

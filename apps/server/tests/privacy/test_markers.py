@@ -23,6 +23,7 @@ UNMARKED_NAMES = {
     "lost_reports.area_label",
     "lost_reports.public_lat",
     "lost_reports.public_lng",
+    "lost_reports.species",
     "media_deletions",
     "notification_outbox",
     "pending_receipts",

@@ -3,7 +3,17 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, column, distinct, func, select, table, text
+from sqlalchemy import (
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    column,
+    distinct,
+    func,
+    select,
+    table,
+    text,
+)
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from trotback.clock import get_current_time
@@ -40,6 +50,12 @@ class LocationSource(StrEnum):
 class LostReport(Base):
     __tablename__ = "lost_reports"
     __table_args__ = (
+        ForeignKeyConstraint(
+            ["pet_id", "species"],
+            ["pets.id", "pets.species"],
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
         Index(
             "uq_lost_reports_unresolved_pet_id",
             "pet_id",
@@ -47,12 +63,17 @@ class LostReport(Base):
             postgresql_where=text("status <> 'resolved'"),
         ),
         Index(None, "public_lat", "public_lng", postgresql_where=text("status = 'open'")),
+        Index(
+            None, "species", "public_lat", "public_lng", postgresql_where=text("status = 'open'")
+        ),
         Index(None, "expires_at", postgresql_where=text("status = 'open'")),
         Index(None, "opened_at", postgresql_where=text("has_pending_alerts")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id", ondelete="CASCADE"), index=True)
+    pet_id: Mapped[UUID] = mapped_column(index=True)
+    # The pet's, repeated for Lost Nearby's index. The foreign key keeps the two equal.
+    species: Mapped[str]
     status: Mapped[LostReportStatus] = mapped_column(default=LostReportStatus.OPEN)
     public_code: Mapped[str] = mapped_column(unique=True, default=generate_tag_code)
     last_seen_at: Mapped[datetime]

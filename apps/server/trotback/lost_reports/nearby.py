@@ -29,13 +29,14 @@ def fetch_page_rows(
     box = compute_bounding_box(query.lat, query.lng, search_radius_km)
     statement = build_nearby_statement(
         crosses_antimeridian=box.crosses_antimeridian,
-        species=query.species,
+        has_species=query.species is not None,
         has_cursor=query.cursor is not None,
     )
     parameters = {
         "lat": query.lat,
         "lng": query.lng,
         "search_radius_km": search_radius_km,
+        "species": query.species,
         "viewer_id": viewer_id,
         **box._asdict(),
         **(query.cursor.model_dump() if query.cursor else {}),

@@ -11,7 +11,6 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
-    literal,
     select,
     text,
     true,
@@ -20,7 +19,7 @@ from sqlalchemy import (
 
 from trotback.geocoding.geometry import BoundingBox, build_distance_km_expression
 from trotback.lost_reports.models import LostReport
-from trotback.pets.models import Pet, PetStatus, PublicField, Species
+from trotback.pets.models import Pet, PublicField, Species
 
 PAGE_SIZE = 30
 MM_PER_KM = 1e6
@@ -28,7 +27,7 @@ MM_PER_KM = 1e6
 
 @cache
 def build_nearby_statement(
-    *, crosses_antimeridian: bool, species: Species | None, has_cursor: bool
+    *, crosses_antimeridian: bool, has_species: bool, has_cursor: bool
 ) -> Executable:
     """Select a page, and one more row if a next page exists."""
     lat, lng, south, north, west, east = (
@@ -56,7 +55,7 @@ def build_nearby_statement(
         )
         # A prepared statement can use the partial index only if the status is a literal.
         .where(text("lost_reports.status = 'open'"), box.build_filter(*position))
-        .where(build_species_filter(species) if species else true())
+        .where(LostReport.species == bindparam("species") if has_species else true())
         .order_by(distance_km, LostReport.last_seen_at.desc(), LostReport.id)
         .subquery()
     )
@@ -83,15 +82,6 @@ def build_nearby_statement(
     if has_cursor:
         statement = statement.where(build_cursor_filter(reports))
     return statement
-
-
-def build_species_filter(species: Species) -> ColumnElement[bool]:
-    """Use literals, so that the planner starts from the pets if `species` is rare."""
-    lost_pet_ids = select(Pet.id).where(
-        Pet.status == literal(PetStatus.LOST.value, literal_execute=True),
-        Pet.species == literal(species.value, literal_execute=True),
-    )
-    return LostReport.pet_id.in_(lost_pet_ids)
 
 
 def build_cursor_filter(reports: Subquery) -> ColumnElement[bool]:

@@ -74,7 +74,7 @@ def open_lost_report(pet: Pet, body: LostReportCreateRequest) -> LostReport:
     if pet.status == PetStatus.LOST:
         raise PetAlreadyLostError(f"Pet with id={pet.id} has status=lost")
 
-    report = LostReport(**body.model_dump(by_alias=False), pet_id=pet.id)
+    report = LostReport(**body.model_dump(by_alias=False), pet_id=pet.id, species=pet.species)
     update_public_position(report)
     db.session.add(report)
     pet.status = PetStatus.LOST

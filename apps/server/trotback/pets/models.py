@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, exists, text
+from sqlalchemy import ForeignKey, UniqueConstraint, exists
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from trotback.accounts.models import User
@@ -53,7 +53,7 @@ DEFAULT_PUBLIC_FIELDS = [
 
 class Pet(EditableRow, Base):
     __tablename__ = "pets"
-    __table_args__ = (Index(None, "species", "id", postgresql_where=text("status = 'lost'")),)
+    __table_args__ = (UniqueConstraint("id", "species"),)  # Referenced by LostReport.
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[str] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
