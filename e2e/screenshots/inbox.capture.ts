@@ -85,7 +85,7 @@ test('finder’s thread', async ({ page, owner }) => {
   await page.context().grantPermissions(['geolocation'])
   await page.context().setGeolocation({ latitude: SHARED_POINT.lat, longitude: SHARED_POINT.lng })
   await page.getByRole('checkbox', { name: 'Add location' }).click()
-  await page.getByRole('checkbox', { name: 'Add phone or email' }).click()
+  await page.getByRole('checkbox', { name: 'Add contact' }).click()
   await fillField(page, 'Phone or email', 'call me')
   await pressButton(page, 'Send')
   await captureScreen(page, 'inbox-finder-attachments')

@@ -95,7 +95,7 @@ export const inboxText = {
   followUp: {
     addLocation: 'Add location',
     locationBody: 'Here’s where I am.',
-    addContact: 'Add phone or email',
+    addContact: 'Add contact',
     contactLabel: 'Phone or email',
     contactBody: 'Here’s how to reach me.',
     lastMessageHint:

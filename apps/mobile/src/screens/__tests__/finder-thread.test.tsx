@@ -67,7 +67,7 @@ describe('a follow-up message', () => {
   }
 
   async function addContact(text: string) {
-    await pressControl('checkbox', 'Add phone or email')
+    await pressControl('checkbox', 'Add contact')
     await fillField('Phone or email', text)
   }
 
