@@ -19,6 +19,13 @@ export class UserStorage {
     return entries.map(([, value]) => JSON.parse(value) as T)
   }
 
+  /** Reads each value separately, and omits those that cannot be read or parsed. */
+  async listReadableValues<T>(keyPrefix: string): Promise<T[]> {
+    const keys = await this.storage.listKeys(this.prefix + keyPrefix)
+    const values = await Promise.all(keys.map(key => this.readValue<T>(key).catch(() => null)))
+    return values.filter(value => value !== null)
+  }
+
   setValues(valuesByKey: Record<string, unknown>): Promise<void> {
     return this.storage.setEntries(
       Object.entries(valuesByKey).map(([key, value]) => [this.prefix + key, JSON.stringify(value)])
@@ -30,7 +37,11 @@ export class UserStorage {
   }
 
   async removeAllValues(): Promise<void> {
-    const entries = await this.storage.listEntries(this.prefix)
-    await this.storage.removeEntries(entries.map(([key]) => key))
+    await this.storage.removeEntries(await this.storage.listKeys(this.prefix))
+  }
+
+  private async readValue<T>(prefixedKey: string): Promise<T | null> {
+    const json = await this.storage.getItem(prefixedKey)
+    return json === null ? null : (JSON.parse(json) as T)
   }
 }

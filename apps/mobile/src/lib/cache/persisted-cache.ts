@@ -2,45 +2,42 @@ import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 
 import type { UserStorage } from '@/lib/user-storage'
 
+import { removeOrphanedQueries } from './orphaned-queries'
 import { PERSISTED_KEY_ROOTS } from './query-keys'
+import { QueryStorage } from './query-storage'
 
-const KEY_PREFIX = 'query:'
 // Equals no query's data, so the write after a failed one is never skipped.
 const UNKNOWN_DATA = Symbol('unknown data')
-
-interface StoredQuery {
-  queryKey: QueryKey
-  data: unknown
-}
 
 interface QueryWrite {
   data: unknown
   completion: Promise<void>
 }
 
-/** Mirrors the query cache to storage, one key per query, since Android limits a key's size. */
+/** Mirrors the query cache to storage. */
 export class PersistedCache {
   private readonly lastWriteByKey = new Map<string, QueryWrite>()
+  private readonly storage: QueryStorage
   private unsubscribe?: () => void
 
   constructor(
     private readonly queryClient: QueryClient,
-    private readonly storage: UserStorage
-  ) {}
+    userStorage: UserStorage
+  ) {
+    this.storage = new QueryStorage(userStorage)
+  }
 
   /** Restores the stored queries, then stores each later change. */
   async start(): Promise<void> {
-    for (const { queryKey, data } of await this.storage.listValues<StoredQuery>(KEY_PREFIX)) {
+    for (const { queryKey, data } of await this.storage.listQueries()) {
       this.queryClient.setQueryData(queryKey, data, { updatedAt: 0 })
-      this.lastWriteByKey.set(KEY_PREFIX + hashKey(queryKey), {
-        data,
-        completion: Promise.resolve(),
-      })
+      this.lastWriteByKey.set(hashKey(queryKey), { data, completion: Promise.resolve() })
     }
-    this.unsubscribe = this.queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type !== 'updated' && type !== 'removed') return
+    this.unsubscribe = this.queryClient.getQueryCache().subscribe(event => {
+      if (event.type !== 'updated' && event.type !== 'removed') return
       // The server still has this data, and the query's next update repeats the write.
-      this.persistQuery(query.queryKey as QueryKey).catch(() => undefined)
+      this.persistQuery(event.query.queryKey as QueryKey).catch(() => undefined)
+      removeOrphanedQueries(this.queryClient, event)
     })
   }
 
@@ -89,15 +86,12 @@ export class PersistedCache {
     // A response that arrives after sign-out must not restore the erased data.
     const isStopped = !this.unsubscribe
     if (isStopped || !PERSISTED_KEY_ROOTS.includes(queryKey[0])) return
-    const key = KEY_PREFIX + hashKey(queryKey)
+    const key = hashKey(queryKey)
     const data = this.queryClient.getQueryData(queryKey)
     const lastWrite = this.lastWriteByKey.get(key)
     if (lastWrite?.data === data) return lastWrite?.completion
 
-    const completion =
-      data === undefined
-        ? this.storage.removeValues([key])
-        : this.storage.setValues({ [key]: { queryKey, data } })
+    const completion = this.storage.writeQuery(queryKey, data)
     const write: QueryWrite = { data, completion }
     this.lastWriteByKey.set(key, write)
     try {

@@ -1,6 +1,7 @@
 export const queryKeys = {
   account: ['account'],
   pets: ['pets'],
+  allPetData: ['pet'],
   /** The prefix of everything that is cached for one pet. */
   petData: (petId: string) => ['pet', petId],
   photos: (petId: string) => ['pet', petId, 'photos'],

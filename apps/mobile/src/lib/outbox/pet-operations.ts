@@ -4,6 +4,7 @@ import { ignoreNotFound } from '@/lib/api/errors'
 import type { Schemas } from '@/lib/api/types'
 import type { PersistedCache } from '@/lib/cache/persisted-cache'
 import { queryKeys } from '@/lib/cache/query-keys'
+import type { InboxThread } from '@/lib/messages'
 import { removeRow, upsertRow } from '@/lib/rows'
 
 import type { HandlersByType } from './operations'
@@ -49,9 +50,13 @@ export const petHandlers: HandlersByType<PetOperation> = {
         .DELETE('/pets/{pet_id}', { params: { path: { pet_id: petId } } })
         .catch(ignoreNotFound)
       await cache.updateQuery<ServerPet[]>(queryKeys.pets, (pets = []) => removeRow(pets, petId))
+      await cache.updateQuery<InboxThread[]>(queryKeys.inbox, threads =>
+        threads?.filter(thread => thread.viewerRole === 'finder' || thread.petId !== petId)
+      )
       cache.removeQueries(queryKeys.petData(petId))
     },
     describeOperation: ({ petName }) => outboxText.deletePet(petName),
+    isDeletion: true,
     // The create stays, because an earlier attempt at it may still reach the server.
     supersedesOperation: ({ petId }, earlierOperation) =>
       earlierOperation.petId === petId && earlierOperation.type !== 'createPet',
