@@ -8,6 +8,7 @@ import type { OutboxEntry } from './types'
 const KEY_PREFIX = 'outbox:'
 
 export interface OutboxState {
+  /** Omits suspended entries. */
   entries: OutboxEntry[]
 }
 
@@ -22,6 +23,7 @@ function compareEntries(first: OutboxEntry, second: OutboxEntry): number {
 /** The durable list of entries. Each change is stored before the state shows it. */
 export class OutboxQueue {
   readonly store = createStore<OutboxState>(() => ({ entries: [] }))
+  private storedEntries: OutboxEntry[] = []
   private lastSequence = 0
 
   constructor(private readonly storage: UserStorage) {}
@@ -34,59 +36,67 @@ export class OutboxQueue {
     return this.entries.find(entry => entry.sequence === sequence)
   }
 
+  listSuspendedEntries({ sequence }: OutboxEntry): OutboxEntry[] {
+    return this.storedEntries.filter(entry => entry.suspendedBy === sequence)
+  }
+
+  buildEntry(operation: Operation): OutboxEntry {
+    return { sequence: ++this.lastSequence, operation }
+  }
+
   async restoreEntries(): Promise<void> {
     const entries = await this.storage.listValues<OutboxEntry>(KEY_PREFIX)
     entries.sort(compareEntries)
-    const allEntries = entries.flatMap(entry => [entry, ...(entry.dependentEntries ?? [])])
-    this.lastSequence = Math.max(0, ...allEntries.map(({ sequence }) => sequence))
-    this.store.setState({ entries })
-  }
-
-  async appendOperations(operations: Operation[]): Promise<void> {
-    const newEntries = operations.map(operation => ({ sequence: ++this.lastSequence, operation }))
-    await this.storeEntries(newEntries)
-    this.store.setState({ entries: [...this.entries, ...newEntries] })
-  }
-
-  async removeEntries(removedEntries: OutboxEntry[]): Promise<void> {
-    if (removedEntries.length === 0) return
-    await this.storage.removeValues(removedEntries.map(getStorageKey))
-    const sequences = new Set(removedEntries.map(({ sequence }) => sequence))
-    this.store.setState({ entries: this.entries.filter(entry => !sequences.has(entry.sequence)) })
+    this.lastSequence = entries.at(-1)?.sequence ?? 0
+    this.setEntries(entries)
   }
 
   /** Replaces or inserts by sequence, in one write. */
   async upsertEntries(newEntries: OutboxEntry[]): Promise<void> {
-    await this.storeEntries(newEntries)
-    const entriesBySequence = new Map(
-      [...this.entries, ...newEntries].map(entry => [entry.sequence, entry])
+    if (newEntries.length === 0) return
+    await this.storage.setValues(
+      Object.fromEntries(newEntries.map(entry => [getStorageKey(entry), entry]))
     )
-    this.store.setState({ entries: [...entriesBySequence.values()].sort(compareEntries) })
+    const entriesBySequence = new Map(
+      [...this.storedEntries, ...newEntries].map(entry => [entry.sequence, entry])
+    )
+    this.setEntries([...entriesBySequence.values()].sort(compareEntries))
   }
 
-  setFailure(entry: OutboxEntry, failure: OutboxEntry['failure']): void {
-    this.replaceEntry({ ...entry, failure })
+  /** Also removes the entries that `entries` suspend, and returns all that it removed. */
+  async removeEntries(entries: OutboxEntry[]): Promise<OutboxEntry[]> {
+    const removedEntries = this.includeSuspendedEntries(entries)
+    await this.storage.removeValues(removedEntries.map(getStorageKey))
+    const sequences = new Set(removedEntries.map(({ sequence }) => sequence))
+    this.setEntries(this.storedEntries.filter(entry => !sequences.has(entry.sequence)))
+    return removedEntries
+  }
+
+  setFailure({ sequence }: OutboxEntry, failure: OutboxEntry['failure']): void {
+    this.setEntries(
+      this.storedEntries.map(entry => (entry.sequence === sequence ? { ...entry, failure } : entry))
+    )
   }
 
   resetBackoffs(): void {
-    this.store.setState({
-      entries: this.entries.map(entry =>
+    this.setEntries(
+      this.storedEntries.map(entry =>
         entry.failure
           ? { ...entry, failure: { ...entry.failure, attemptCount: 0, retryAt: 0 } }
           : entry
-      ),
-    })
-  }
-
-  private replaceEntry(newEntry: OutboxEntry): void {
-    this.store.setState({
-      entries: this.entries.map(entry => (entry.sequence === newEntry.sequence ? newEntry : entry)),
-    })
-  }
-
-  private storeEntries(entries: OutboxEntry[]): Promise<void> {
-    return this.storage.setValues(
-      Object.fromEntries(entries.map(entry => [getStorageKey(entry), entry]))
+      )
     )
+  }
+
+  private includeSuspendedEntries(entries: OutboxEntry[]): OutboxEntry[] {
+    return entries.flatMap(entry => [
+      ...this.includeSuspendedEntries(this.listSuspendedEntries(entry)),
+      entry,
+    ])
+  }
+
+  private setEntries(storedEntries: OutboxEntry[]): void {
+    this.storedEntries = storedEntries
+    this.store.setState({ entries: storedEntries.filter(entry => entry.suspendedBy === undefined) })
   }
 }

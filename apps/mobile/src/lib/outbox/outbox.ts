@@ -11,6 +11,14 @@ import type { OperationContext, OutboxEntry } from './types'
 /** The entry that is being uploaded, and the fraction of it that is sent. */
 type Progress = { sequence: number; fraction: number } | null
 
+function suspendEntries(entries: OutboxEntry[], suspendedBy: number): OutboxEntry[] {
+  return entries.map(entry => ({ ...entry, suspendedBy, failure: undefined }))
+}
+
+function resumeEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  return entries.map(entry => ({ ...entry, suspendedBy: undefined }))
+}
+
 /** Sends queued operations one at a time, until the server confirms or rejects each. */
 export class Outbox {
   /** Apart from `store`, so that a progress event makes no subscriber scan the entries. */
@@ -18,6 +26,7 @@ export class Outbox {
   private isStopped = false
   private isFlushing = false
   private flushPromise = Promise.resolve()
+  private lastQueueChange = Promise.resolve()
   private retryTimeoutId?: ReturnType<typeof setTimeout>
 
   constructor(
@@ -41,10 +50,13 @@ export class Outbox {
 
   /** Resolves once `operations` are stored on the device. */
   async enqueueOperations(operations: Operation[]): Promise<void> {
-    if (this.isStopped) throw new Error('Cannot enqueue operations: the outbox is stopped')
-    const supersededEntries = operations.flatMap(operation => this.listSupersededEntries(operation))
-    await this.queue.appendOperations(operations)
-    await this.removeEntries(supersededEntries)
+    await this.changeQueue(async () => {
+      const entries = operations.map(operation => this.queue.buildEntry(operation))
+      const supersededEntries = entries.flatMap(({ operation, sequence }) =>
+        suspendEntries(this.listSupersededEntries(operation), sequence)
+      )
+      await this.queue.upsertEntries([...entries, ...supersededEntries])
+    })
     void this.flush()
   }
 
@@ -52,20 +64,28 @@ export class Outbox {
     return this.queue.entries.filter(entry => dependsOnOperation(entry.operation, operation))
   }
 
-  /** Drops `entry` and the entries that cannot succeed without it. */
+  /** Drops `entry` and its dependents. The changes that a discarded delete superseded resume. */
   async discardEntry(entry: OutboxEntry): Promise<void> {
-    // If it was sent while the user was confirming, its dependents are still valid.
-    if (!this.queue.findEntry(entry.sequence)) return
-    await this.removeEntries([entry, ...this.listDependentEntries(entry)])
-    // An attempt whose response was lost may have changed the server's rows.
-    if (entry.failure) this.refetchPet(entry.operation.petId)
+    await this.changeQueue(async () => {
+      // If it was sent while the user was confirming, its dependents are still valid.
+      if (!this.queue.findEntry(entry.sequence)) return
+      if (getHandler(entry.operation).isDeletion)
+        await this.queue.upsertEntries(resumeEntries(this.queue.listSuspendedEntries(entry)))
+      await this.removeEntries([...this.listDependentEntries(entry), entry])
+      // An attempt whose response was lost may have changed the server's rows.
+      if (entry.failure) this.refetchPet(entry.operation.petId)
+    })
     void this.flush()
   }
 
   /** Sends a failed or rejected entry again. */
-  async retryEntry({ sequence, operation }: OutboxEntry): Promise<void> {
-    const { rejection, dependentEntries = [] } = this.queue.findEntry(sequence) ?? {}
-    if (rejection) await this.queue.upsertEntries([{ sequence, operation }, ...dependentEntries])
+  async retryEntry(entry: OutboxEntry): Promise<void> {
+    const { sequence, operation } = entry
+    await this.changeQueue(async () => {
+      if (!this.queue.findEntry(sequence)?.rejection) return
+      const dependentEntries = resumeEntries(this.queue.listSuspendedEntries(entry))
+      await this.queue.upsertEntries([...dependentEntries, { sequence, operation }])
+    })
     await this.retryNow()
   }
 
@@ -73,6 +93,17 @@ export class Outbox {
   retryNow(): Promise<void> {
     this.queue.resetBackoffs()
     return this.flush()
+  }
+
+  /** Runs changes one at a time, so that none writes back an entry that another is removing. */
+  private changeQueue(applyChange: () => Promise<void>): Promise<void> {
+    const change = this.lastQueueChange.then(() => {
+      // The storage keys may now belong to the next session's outbox.
+      if (this.isStopped) throw new Error('Cannot change the queue: the outbox is stopped')
+      return applyChange()
+    })
+    this.lastQueueChange = change.catch(() => undefined)
+    return change
   }
 
   private flush(): Promise<void> {
@@ -115,11 +146,10 @@ export class Outbox {
       await getHandler(operation).sendOperation(operation, this.context, fraction =>
         this.progressStore.setState({ sequence, fraction })
       )
-      // After a stop, the storage keys may belong to the next session's outbox.
-      if (!this.isStopped) await this.removeEntries([entry])
+      await this.changeQueue(() => this.removeEntries([entry]))
     } catch (error) {
       if (!isRejection(error)) throw error
-      await this.rejectEntry(entry, error.body.message)
+      await this.changeQueue(() => this.rejectEntry(entry, error.body.message))
     } finally {
       this.progressStore.setState(null)
     }
@@ -127,12 +157,14 @@ export class Outbox {
 
   private async rejectEntry(entry: OutboxEntry, rejection: string): Promise<void> {
     const { sequence, operation } = entry
-    if (this.isStopped || !this.queue.findEntry(sequence)) return
+    if (!this.queue.findEntry(sequence)) return
     const pets = this.context.cache.getQueryData<Pet[]>(queryKeys.pets)
     const petName = pets?.find(({ id }) => id === operation.petId)?.name
-    const dependentEntries = this.listDependentEntries(entry)
-    await this.queue.upsertEntries([{ sequence, operation, rejection, petName, dependentEntries }])
-    await this.removeEntries(dependentEntries)
+    const dependentEntries = suspendEntries(this.listDependentEntries(entry), sequence)
+    await this.queue.upsertEntries([
+      { sequence, operation, rejection, petName },
+      ...dependentEntries,
+    ])
     // The usual cause is a row that another device deleted, which the cache still holds.
     this.refetchPet(operation.petId)
   }
@@ -149,8 +181,7 @@ export class Outbox {
   }
 
   private async removeEntries(entries: OutboxEntry[]): Promise<void> {
-    await this.queue.removeEntries(entries)
-    for (const { operation } of entries) {
+    for (const { operation } of await this.queue.removeEntries(entries)) {
       getHandler(operation).releaseResources?.(operation, this.context)
     }
   }

@@ -94,6 +94,7 @@ export const photoHandlers: HandlersByType<PhotoOperation> = {
       await updateCachedPhotos(cache, petId, photos => removeRow(photos, photoId))
     },
     describeOperation: () => outboxText.deletePhoto,
+    isDeletion: true,
     // If a crash leaves the superseded upload queued, it must not follow the delete.
     getRequiredIds: ({ photoId }) => [photoId],
     supersedesOperation: ({ photoId }, earlierOperation) => targetsPhoto(earlierOperation, photoId),

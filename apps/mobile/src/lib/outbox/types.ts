@@ -12,8 +12,11 @@ export interface OutboxEntry {
   rejection?: string
   /** Stored with a rejection, whose cause may be that the pet no longer exists. */
   petName?: string
-  /** Left the queue with the rejection, and return to it if the entry is retried. */
-  dependentEntries?: OutboxEntry[]
+  /**
+   * The sequence of a rejected prerequisite, or of an entry that supersedes this one.
+   * A suspended entry stays stored, but is neither shown nor sent.
+   */
+  suspendedBy?: number
   /** Not stored, so a restart retries at once. */
   failure?: { cause: 'network' | 'server'; attemptCount: number; retryAt: number }
 }
@@ -36,6 +39,8 @@ export interface OperationHandler<T> {
   describeOperation: (operation: T) => string
   /** Lets later edits go first. Such operations keep their order among themselves. */
   isLowPriority?: boolean
+  /** Discarding the operation resumes the operations that it superseded. */
+  isDeletion?: boolean
   getCreatedId?: (operation: T) => string
   /** Returns the ids of rows, besides the pet, that must exist before the operation is sent. */
   getRequiredIds?: (operation: T) => (string | null | undefined)[]
