@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query'
+import type { QueryClient, QueryKey } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { queryKeys } from '@/lib/cache/query-keys'
@@ -14,6 +14,25 @@ const QUERY_KEYS_BY_EVENT: Record<string, QueryKey[]> = {
   thread_changed: [queryKeys.messaging, queryKeys.pets],
   pet_changed: [queryKeys.pets],
   resync: LIVE_QUERY_KEYS,
+}
+
+/** Events that arrive during a refetch share one further refetch, after it. */
+function createEventHandler(queryClient: QueryClient): (eventName: string) => void {
+  const staleKeys = new Set<QueryKey>()
+  const fetchingKeys = new Set<QueryKey>()
+
+  async function refetchUntilFresh(queryKey: QueryKey): Promise<void> {
+    fetchingKeys.add(queryKey)
+    while (staleKeys.delete(queryKey)) await queryClient.invalidateQueries({ queryKey })
+    fetchingKeys.delete(queryKey)
+  }
+
+  return eventName => {
+    for (const queryKey of QUERY_KEYS_BY_EVENT[eventName] ?? []) {
+      staleKeys.add(queryKey)
+      if (!fetchingKeys.has(queryKey)) void refetchUntilFresh(queryKey)
+    }
+  }
 }
 
 /** Refetches on socket events while in the foreground, and polls while the socket is down. */
@@ -32,7 +51,7 @@ export function useLiveUpdates(): void {
     }
 
     const disconnect = realtime.connect(token, {
-      onEvent: eventName => refetchQueries(QUERY_KEYS_BY_EVENT[eventName] ?? []),
+      onEvent: createEventHandler(queryClient),
       onConnectionChange: isConnected => {
         isSocketConnected = isConnected
         if (isConnected) refetchQueries(LIVE_QUERY_KEYS)

@@ -1,17 +1,17 @@
+import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import { isPetConfirmed } from '@/lib/pets/apply-operations'
+import type { OutboxState } from '@/lib/outbox/outbox-queue'
+import { buildPetsQuery } from '@/lib/pets/query'
 import { buildRemotePhotoSource } from '@/lib/remote-photo-source'
 import type { Session } from '@/lib/session/session'
-import { isVetOperation } from '@/lib/vet/apply-operations'
 import { buildVetInfoQuery, buildVetRecordsQuery } from '@/lib/vet/queries'
 import { useServices } from '@/providers/ServicesProvider'
 import { useSession } from '@/providers/SessionProvider'
 import type { Services } from '@/services'
 
-import { usePets } from './api/use-pets'
 import { useIsForeground, useIsOnline } from './use-connectivity'
-import { useQueuedOperations } from './use-outbox'
+import { useOutboxState } from './use-outbox'
 import { THUMBNAIL_WIDTH } from './use-photo-source'
 
 const STALE_TIME_MS = 5 * 60_000
@@ -53,21 +53,29 @@ async function prefetchVetData(
   }
 }
 
+function countQueuedAttachments({ entries }: OutboxState): number {
+  return entries.filter(
+    ({ operation }) => operation.type === 'updateVetRecord' && operation.body.attachmentPhotoId
+  ).length
+}
+
 /** Keeps every pet's vet data on the device, so that it opens at a clinic with no signal. */
 export function useVetPrefetch(): void {
   const services = useServices()
   const session = useSession()
-  const { pets } = usePets()
+  const { data: petIds } = useQuery({
+    ...buildPetsQuery(session.api),
+    select: pets => pets.map(pet => pet.id),
+  })
   const isForeground = useIsForeground()
   const isOnline = useIsOnline()
   // A sent attachment loses its local file, so it must be cached in turn.
-  const queuedOperations = useQueuedOperations(isVetOperation)
+  const queuedAttachmentCount = useOutboxState(countQueuedAttachments)
 
   useEffect(() => {
-    if (!pets || !isForeground) return
+    if (!petIds || !isForeground) return
     const controller = new AbortController()
-    const petIds = pets.filter(isPetConfirmed).map(pet => pet.id)
     void prefetchVetData(services, session, petIds, controller.signal)
     return () => controller.abort()
-  }, [isForeground, isOnline, pets, queuedOperations, services, session])
+  }, [isForeground, isOnline, petIds, queuedAttachmentCount, services, session])
 }
