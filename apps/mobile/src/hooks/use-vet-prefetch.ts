@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import type { OutboxState } from '@/lib/outbox/outbox-queue'
+import type { Operation } from '@/lib/outbox/operations'
+import type { VetOperation } from '@/lib/outbox/vet-operations'
 import { buildPetsQuery } from '@/lib/pets/query'
 import { buildRemotePhotoSource } from '@/lib/remote-photo-source'
 import type { Session } from '@/lib/session/session'
@@ -11,7 +12,7 @@ import { useSession } from '@/providers/SessionProvider'
 import type { Services } from '@/services'
 
 import { useIsForeground, useIsOnline } from './use-connectivity'
-import { useOutboxState } from './use-outbox'
+import { useQueuedOperations } from './use-outbox'
 import { THUMBNAIL_WIDTH } from './use-photo-source'
 
 const STALE_TIME_MS = 5 * 60_000
@@ -53,10 +54,8 @@ async function prefetchVetData(
   }
 }
 
-function countQueuedAttachments({ entries }: OutboxState): number {
-  return entries.filter(
-    ({ operation }) => operation.type === 'updateVetRecord' && operation.body.attachmentPhotoId
-  ).length
+function isAttachmentEdit(operation: Operation): operation is VetOperation {
+  return operation.type === 'updateVetRecord' && Boolean(operation.body.attachmentPhotoId)
 }
 
 /** Keeps every pet's vet data on the device, so that it opens at a clinic with no signal. */
@@ -70,12 +69,12 @@ export function useVetPrefetch(): void {
   const isForeground = useIsForeground()
   const isOnline = useIsOnline()
   // A sent attachment loses its local file, so it must be cached in turn.
-  const queuedAttachmentCount = useOutboxState(countQueuedAttachments)
+  const attachmentEdits = useQueuedOperations(isAttachmentEdit)
 
   useEffect(() => {
     if (!petIds || !isForeground) return
     const controller = new AbortController()
     void prefetchVetData(services, session, petIds, controller.signal)
     return () => controller.abort()
-  }, [isForeground, isOnline, petIds, queuedAttachmentCount, services, session])
+  }, [isForeground, isOnline, petIds, attachmentEdits, services, session])
 }
