@@ -30,7 +30,7 @@ test('the session and cache of format 1 open with no connection', async () => {
 
 describe('the outbox of format 1', () => {
   beforeEach(async () => {
-    for (const id of ['pet-1', 'pet-2']) insertPet(tables, { id })
+    for (const id of ['pet-1', 'pet-2']) insertPet(tables, { id, publicFields: ['breed'] })
     for (const id of ['photo-1', 'photo-2']) insertPhoto(tables, 'pet-1', { id })
     insertVetRecord(tables, 'pet-1', { id: 'record-1' })
     await renderSignedOutApp(services)

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 
 import type { UserStorage } from '@/lib/user-storage'
 
-import type { Operation } from './operations'
+import { getHandler, type Operation } from './operations'
 import type { OutboxEntry } from './types'
 
 const KEY_PREFIX = 'outbox:'
@@ -18,6 +18,14 @@ function getStorageKey({ sequence }: OutboxEntry): string {
 
 function compareEntries(first: OutboxEntry, second: OutboxEntry): number {
   return first.sequence - second.sequence
+}
+
+export function suspendEntries(entries: OutboxEntry[], suspendedBy: number): OutboxEntry[] {
+  return entries.map(entry => ({ ...entry, suspendedBy, failure: undefined }))
+}
+
+export function resumeEntries(entries: OutboxEntry[]): OutboxEntry[] {
+  return entries.map(entry => ({ ...entry, suspendedBy: undefined }))
 }
 
 /** The durable list of entries. Each change is stored before the state shows it. */
@@ -40,15 +48,20 @@ export class OutboxQueue {
     return this.storedEntries.filter(entry => entry.suspendedBy === sequence)
   }
 
-  buildEntry(operation: Operation): OutboxEntry {
-    return { sequence: ++this.lastSequence, operation }
-  }
-
   async restoreEntries(): Promise<void> {
     const entries = await this.storage.listValues<OutboxEntry>(KEY_PREFIX)
     entries.sort(compareEntries)
     this.lastSequence = entries.at(-1)?.sequence ?? 0
     this.setEntries(entries)
+  }
+
+  /** Suspends the entries that `operations` supersede, in the same write. */
+  appendOperations(operations: Operation[]): Promise<void> {
+    const newEntries = operations.map(operation => ({ sequence: ++this.lastSequence, operation }))
+    const supersededEntries = newEntries.flatMap(({ operation, sequence }) =>
+      suspendEntries(this.listSupersededEntries(operation), sequence)
+    )
+    return this.upsertEntries([...newEntries, ...supersededEntries])
   }
 
   /** Replaces or inserts by sequence, in one write. */
@@ -86,6 +99,12 @@ export class OutboxQueue {
           : entry
       )
     )
+  }
+
+  private listSupersededEntries(operation: Operation): OutboxEntry[] {
+    const { supersedesOperation } = getHandler(operation)
+    if (!supersedesOperation) return []
+    return this.entries.filter(entry => supersedesOperation(operation, entry.operation))
   }
 
   private includeSuspendedEntries(entries: OutboxEntry[]): OutboxEntry[] {

@@ -4,20 +4,12 @@ import type { Pet } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
 
 import { dependsOnOperation, getHandler, type Operation } from './operations'
-import type { OutboxQueue, OutboxState } from './outbox-queue'
+import { resumeEntries, suspendEntries, type OutboxQueue, type OutboxState } from './outbox-queue'
 import { buildFailure, isRejection, selectNextEntry } from './scheduling'
 import type { OperationContext, OutboxEntry } from './types'
 
 /** The entry that is being uploaded, and the fraction of it that is sent. */
 type Progress = { sequence: number; fraction: number } | null
-
-function suspendEntries(entries: OutboxEntry[], suspendedBy: number): OutboxEntry[] {
-  return entries.map(entry => ({ ...entry, suspendedBy, failure: undefined }))
-}
-
-function resumeEntries(entries: OutboxEntry[]): OutboxEntry[] {
-  return entries.map(entry => ({ ...entry, suspendedBy: undefined }))
-}
 
 /** Sends queued operations one at a time, until the server confirms or rejects each. */
 export class Outbox {
@@ -50,13 +42,7 @@ export class Outbox {
 
   /** Resolves once `operations` are stored on the device. */
   async enqueueOperations(operations: Operation[]): Promise<void> {
-    await this.changeQueue(async () => {
-      const entries = operations.map(operation => this.queue.buildEntry(operation))
-      const supersededEntries = entries.flatMap(({ operation, sequence }) =>
-        suspendEntries(this.listSupersededEntries(operation), sequence)
-      )
-      await this.queue.upsertEntries([...entries, ...supersededEntries])
-    })
+    await this.changeQueue(() => this.queue.appendOperations(operations))
     void this.flush()
   }
 
@@ -172,12 +158,6 @@ export class Outbox {
   private refetchPet(petId: string): void {
     this.context.cache.invalidateQueries(queryKeys.pets)
     this.context.cache.invalidateQueries(queryKeys.petData(petId))
-  }
-
-  private listSupersededEntries(operation: Operation): OutboxEntry[] {
-    const { supersedesOperation } = getHandler(operation)
-    if (!supersedesOperation) return []
-    return this.queue.entries.filter(entry => supersedesOperation(operation, entry.operation))
   }
 
   private async removeEntries(entries: OutboxEntry[]): Promise<void> {
