@@ -1,13 +1,15 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query'
+import type { QueryKey } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { queryKeys } from '@/lib/cache/query-keys'
+import type { Session } from '@/lib/session/session'
 import { useServices } from '@/providers/ServicesProvider'
 import { useSession } from '@/providers/SessionProvider'
 
 import { useIsForeground } from './use-connectivity'
 
 const POLL_INTERVAL_MS = 5000
+const DRAIN_REFETCH_INTERVAL_MS = 1000
 const LIVE_QUERY_KEYS = [queryKeys.messaging, queryKeys.pets]
 const QUERY_KEYS_BY_EVENT: Record<string, QueryKey[]> = {
   // A pet's lost report counts its sightings.
@@ -17,13 +19,18 @@ const QUERY_KEYS_BY_EVENT: Record<string, QueryKey[]> = {
 }
 
 /** Events that arrive during a refetch share one further refetch, after it. */
-function createEventHandler(queryClient: QueryClient): (eventName: string) => void {
+function createEventHandler({ outbox, queryClient }: Session): (eventName: string) => void {
   const staleKeys = new Set<QueryKey>()
   const fetchingKeys = new Set<QueryKey>()
 
   async function refetchUntilFresh(queryKey: QueryKey): Promise<void> {
     fetchingKeys.add(queryKey)
-    while (staleKeys.delete(queryKey)) await queryClient.invalidateQueries({ queryKey })
+    while (staleKeys.delete(queryKey)) {
+      await queryClient.invalidateQueries({ queryKey })
+      // The server also sends an event for each pet edit from this device's outbox.
+      if (outbox.store.getState().entries.length > 0)
+        await new Promise<void>(resolve => setTimeout(resolve, DRAIN_REFETCH_INTERVAL_MS))
+    }
     fetchingKeys.delete(queryKey)
   }
 
@@ -38,11 +45,12 @@ function createEventHandler(queryClient: QueryClient): (eventName: string) => vo
 /** Refetches on socket events while in the foreground, and polls while the socket is down. */
 export function useLiveUpdates(): void {
   const { realtime } = useServices()
-  const { token, queryClient } = useSession()
+  const session = useSession()
   const isForeground = useIsForeground()
 
   useEffect(() => {
     if (!isForeground) return
+    const { token, queryClient } = session
     let isSocketConnected = false
 
     function refetchQueries(keys: QueryKey[], { cancelRefetch = true } = {}): void {
@@ -51,7 +59,7 @@ export function useLiveUpdates(): void {
     }
 
     const disconnect = realtime.connect(token, {
-      onEvent: createEventHandler(queryClient),
+      onEvent: createEventHandler(session),
       onConnectionChange: isConnected => {
         isSocketConnected = isConnected
         if (isConnected) refetchQueries(LIVE_QUERY_KEYS)
@@ -66,5 +74,5 @@ export function useLiveUpdates(): void {
       clearInterval(intervalId)
       disconnect()
     }
-  }, [isForeground, queryClient, realtime, token])
+  }, [isForeground, realtime, session])
 }

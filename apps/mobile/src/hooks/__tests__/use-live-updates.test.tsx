@@ -4,6 +4,9 @@ import { FakeServices } from '@dev/fakes/services'
 import { screen } from '@testing-library/react-native'
 
 import { advanceTime, pressControl, renderApp, triggerEvent } from '@/__tests__/render-app'
+import { OutboxQueue } from '@/lib/outbox/outbox-queue'
+import { buildPetUpdate } from '@/lib/pets/form-operations'
+import { UserStorage } from '@/lib/user-storage'
 
 const LATENCY_MS = 2000
 
@@ -38,4 +41,20 @@ describe('five messages that arrive during one slow refetch', () => {
   test('end with the last one shown', () => {
     expect(screen.getByText('Sighting 5')).toBeOnTheScreen()
   })
+})
+
+test('events refetch the pets at most once a second while changes are queued', async () => {
+  const services = new FakeServices()
+  const { http, realtime, storage } = services
+  const queue = new OutboxQueue(new UserStorage(storage, http.tables.account.id))
+  await queue.appendOperations([buildPetUpdate(insertPet(http.tables), { name: 'Rex' })])
+  http.scriptError('PATCH /pets/{pet_id}', 500)
+  await renderApp(services)
+  const initialRequestCount = http.listRequests('GET /pets').length
+
+  for (let count = 1; count <= 5; count++)
+    await triggerEvent(() => realtime.emitEvent('pet_changed'))
+  await advanceTime(1000)
+
+  expect(http.listRequests('GET /pets')).toHaveLength(initialRequestCount + 2)
 })

@@ -9,6 +9,7 @@ import { generateId } from '@/lib/ids'
 import { applyPetOperations, isPetOperation } from '@/lib/pets/apply-operations'
 import { buildSaveOperations } from '@/lib/pets/form-operations'
 import type { PetFormValues } from '@/lib/pets/form-values'
+import { buildPetsQuery } from '@/lib/pets/query'
 import { updateRow } from '@/lib/rows'
 import { useServices } from '@/providers/ServicesProvider'
 import { useSession } from '@/providers/SessionProvider'
@@ -23,10 +24,7 @@ interface PetsResult {
 export function usePets(): PetsResult {
   const { api } = useSession()
   const operations = useQueuedOperations(isPetOperation)
-  const { data, error, refetch } = useQuery({
-    queryKey: queryKeys.pets,
-    queryFn: async () => (await getResponseData(api.GET('/pets'))).items,
-  })
+  const { data, error, refetch } = useQuery(buildPetsQuery(api))
   const pets = useMemo(
     () => (data || operations.length > 0 ? applyPetOperations(data ?? [], operations) : undefined),
     [data, operations]

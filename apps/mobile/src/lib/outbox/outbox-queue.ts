@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 
 import type { UserStorage } from '@/lib/user-storage'
 
-import { getHandler, type Operation } from './operations'
+import { dependsOnOperation, getHandler, type Operation } from './operations'
 import type { OutboxEntry } from './types'
 
 const KEY_PREFIX = 'outbox:'
@@ -21,7 +21,9 @@ function compareEntries(first: OutboxEntry, second: OutboxEntry): number {
 }
 
 export function suspendEntries(entries: OutboxEntry[], suspendedBy: number): OutboxEntry[] {
-  return entries.map(entry => ({ ...entry, suspendedBy, failure: undefined }))
+  return entries
+    .filter(entry => entry.suspendedBy === undefined)
+    .map(entry => ({ ...entry, suspendedBy, failure: undefined }))
 }
 
 export function resumeEntries(entries: OutboxEntry[]): OutboxEntry[] {
@@ -42,6 +44,11 @@ export class OutboxQueue {
 
   findEntry(sequence: number): OutboxEntry | undefined {
     return this.entries.find(entry => entry.sequence === sequence)
+  }
+
+  /** Includes suspended entries. */
+  listDependentEntries({ operation }: OutboxEntry): OutboxEntry[] {
+    return this.storedEntries.filter(entry => dependsOnOperation(entry.operation, operation))
   }
 
   listSuspendedEntries({ sequence }: OutboxEntry): OutboxEntry[] {

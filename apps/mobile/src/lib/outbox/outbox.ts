@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Pet } from '@/lib/api/types'
 import { queryKeys } from '@/lib/cache/query-keys'
 
-import { dependsOnOperation, getHandler, type Operation } from './operations'
+import { getHandler, type Operation } from './operations'
 import { resumeEntries, suspendEntries, type OutboxQueue, type OutboxState } from './outbox-queue'
 import { buildFailure, isRejection, selectNextEntry } from './scheduling'
 import type { OperationContext, OutboxEntry } from './types'
@@ -46,8 +46,8 @@ export class Outbox {
     void this.flush()
   }
 
-  listDependentEntries({ operation }: OutboxEntry): OutboxEntry[] {
-    return this.queue.entries.filter(entry => dependsOnOperation(entry.operation, operation))
+  listDependentEntries(entry: OutboxEntry): OutboxEntry[] {
+    return this.queue.listDependentEntries(entry)
   }
 
   /** Drops `entry` and its dependents. The changes that a discarded delete superseded resume. */

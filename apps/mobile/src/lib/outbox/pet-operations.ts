@@ -4,7 +4,7 @@ import { ignoreNotFound } from '@/lib/api/errors'
 import type { Schemas } from '@/lib/api/types'
 import type { PersistedCache } from '@/lib/cache/persisted-cache'
 import { queryKeys } from '@/lib/cache/query-keys'
-import type { InboxThread } from '@/lib/messages'
+import type { InboxThread } from '@/lib/messaging/threads'
 import { removeRow, upsertRow } from '@/lib/rows'
 
 import type { HandlersByType } from './operations'

@@ -13,7 +13,7 @@ function listAttachmentIds(entries: OutboxEntry[]): string[] {
 export async function discardWithAttachments(outbox: Outbox, sequence: number): Promise<void> {
   const entry = outbox.store.getState().entries.find(other => other.sequence === sequence)
   if (!entry) return
-  const dependentEntries = entry.dependentEntries ?? outbox.listDependentEntries(entry)
+  const dependentEntries = outbox.listDependentEntries(entry)
   const { petId } = entry.operation
 
   await outbox.discardEntry(entry)
