@@ -63,3 +63,17 @@ test('an offline edit of a pet that another device deleted is reported', async (
 
   await expect(page.getByRole('button', { name: '1 change couldn’t be saved.' })).toBeVisible()
 })
+
+test('a code regenerated on another device replaces the revoked one', async ({ page }) => {
+  const codePattern = /^\w{5}-\w{5}$/
+  for (const devicePage of [page, otherPage]) {
+    await pressButton(devicePage, 'Back')
+    await devicePage.getByRole('tab', { name: 'QR' }).click()
+  }
+  const revokedCode = await getVisibleText(page, codePattern).innerText()
+
+  await pressButton(otherPage, 'Regenerate code')
+  await pressButton(otherPage, 'Regenerate')
+
+  await expect(getVisibleText(page, codePattern)).not.toHaveText(revokedCode)
+})

@@ -11,6 +11,8 @@ export type PhotoWidth = 160 | 320 | 640 | 1280 | 2048
 
 /** The width of list thumbnails. The full-screen viewer reuses their cached files. */
 export const THUMBNAIL_WIDTH = 640
+/** Cards, headers and artwork share this width, so that one cached file serves them offline. */
+export const COVER_WIDTH = 1280
 
 /** Returns the local file of a queued photo, or the server's thumbnail of an uploaded one. */
 export function usePhotoSource(photoId: string | null, width: PhotoWidth): ImageSource | null {

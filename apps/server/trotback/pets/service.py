@@ -14,6 +14,7 @@ from trotback.pets.models import Pet, PublicField
 from trotback.pets.schemas import PetCreateRequest, PetUpdateRequest
 from trotback.photos.deletions import schedule_media_deletion
 from trotback.photos.models import Photo, PhotoType
+from trotback.realtime.events import publish_pet_change
 from trotback.sync.service import apply_edit, claim_field, find_replayed_row, record_tombstone
 from trotback.tags.models import QrTag
 
@@ -61,6 +62,7 @@ def create_pet(body: PetCreateRequest, *, owner_id: str) -> Pet:
     db.session.add(pet)
     db.session.flush()
     db.session.add(QrTag(pet_id=pet.id))
+    publish_pet_change(pet.id, user_id=owner_id)
     return pet
 
 
@@ -72,6 +74,7 @@ def update_pet(pet: Pet, body: PetUpdateRequest) -> None:
         changes.setdefault("age_estimated_on", min(body.edited_at, get_current_time()).date())
     apply_edit(pet, changes, body.edited_at)
     apply_public_field_changes(pet, body.public_field_changes, body.edited_at)
+    publish_pet_change(pet.id, user_id=pet.owner_id)
 
 
 def check_cover_photo(pet: Pet, photo_id: UUID) -> None:
@@ -94,5 +97,6 @@ def apply_public_field_changes(
 def delete_pet(pet: Pet) -> None:
     schedule_media_deletion(Photo.pet_id == pet.id)
     publish_pet_thread_changes(pet)
+    publish_pet_change(pet.id, user_id=pet.owner_id)
     record_tombstone(pet.id)
     db.session.delete(pet)

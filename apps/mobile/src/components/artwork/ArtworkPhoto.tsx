@@ -2,8 +2,9 @@ import { Image } from 'expo-image'
 import { createContext, useContext, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { CROP_POSITION } from '@/components/pets/PetPicture'
 import { SPECIES_ICONS } from '@/components/pets/species-icons'
-import { usePhotoSource } from '@/hooks/use-photo-source'
+import { COVER_WIDTH, usePhotoSource } from '@/hooks/use-photo-source'
 import type { Pet } from '@/lib/api/types'
 import { layout } from '@/theme'
 
@@ -20,8 +21,7 @@ interface ArtworkPhotoProps {
 
 /** Fills the free space with the cover photo, or with the species icon if there is none. */
 export function ArtworkPhoto({ pet, iconSizeMm }: ArtworkPhotoProps): ReactNode {
-  // Pet Detail shows this width too, so it is cached for use offline.
-  const source = usePhotoSource(pet.coverPhotoId, 1280)
+  const source = usePhotoSource(pet.coverPhotoId, COVER_WIDTH)
   const onStatusChange = useContext(PhotoListenerContext)
   const SpeciesIcon = SPECIES_ICONS[pet.species]
   return (
@@ -33,7 +33,7 @@ export function ArtworkPhoto({ pet, iconSizeMm }: ArtworkPhotoProps): ReactNode 
           source={source}
           loading="eager"
           cachePolicy="memory-disk"
-          contentPosition={{ top: '30%', left: '50%' }}
+          contentPosition={CROP_POSITION}
           onLoad={() => onStatusChange?.('loaded')}
           onError={() => onStatusChange?.('failed')}
           style={StyleSheet.absoluteFill}

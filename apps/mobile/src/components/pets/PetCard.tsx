@@ -7,7 +7,7 @@ import { Card, Pill, Text } from '@/components/ui'
 import { OverduePill } from '@/components/vet/OverduePill'
 import { useUnreadCount } from '@/hooks/api/use-inbox'
 import { useVetRecords } from '@/hooks/api/use-vet'
-import { usePhotoSource } from '@/hooks/use-photo-source'
+import { COVER_WIDTH, usePhotoSource } from '@/hooks/use-photo-source'
 import { petText } from '@/i18n/pets'
 import { formatAge } from '@/lib/age'
 import type { Pet } from '@/lib/api/types'
@@ -20,7 +20,7 @@ import { PetStatusPill } from './PetStatusPill'
 
 export const PetCard = memo(function PetCard({ pet }: { pet: Pet }): ReactNode {
   const navigation = useNavigation()
-  const source = usePhotoSource(pet.coverPhotoId, 1280)
+  const source = usePhotoSource(pet.coverPhotoId, COVER_WIDTH)
   const unreadCount = useUnreadCount(pet.id)
   const { data: vetRecords = [] } = useVetRecords(pet)
   const overdueRecords = vetRecords.filter(({ dueStatus }) => dueStatus?.level === 'overdue')

@@ -9,7 +9,7 @@ import { durations, layout, useAppTheme } from '@/theme'
 import { SPECIES_ICONS } from './species-icons'
 
 // Faces are usually above the middle of a photo.
-const CROP_POSITION = { top: '30%', left: '50%' } as const
+export const CROP_POSITION = { top: '30%', left: '50%' } as const
 
 export interface PetPictureProps {
   source: ImageSource | null

@@ -18,11 +18,12 @@ import { durations, layout, spacing } from '@/theme'
 export function PetHeader({ pet, isOverPhoto }: { pet: Pet; isOverPhoto: boolean }): ReactNode {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
+  const overlayVariant = pet.coverPhotoId ? 'onPhoto' : 'outlined'
   const editButton = (
     <IconButton
       icon={Pencil}
       label={petText.editPet(pet.name)}
-      variant={isOverPhoto ? 'onPhoto' : 'plain'}
+      variant={isOverPhoto ? overlayVariant : 'plain'}
       onPress={() => navigation.navigate('PetForm', { petId: pet.id })}
     />
   )
@@ -40,7 +41,7 @@ export function PetHeader({ pet, isOverPhoto }: { pet: Pet; isOverPhoto: boolean
       <IconButton
         icon={ChevronLeft}
         label={commonText.back}
-        variant="onPhoto"
+        variant={overlayVariant}
         onPress={() => navigation.goBack()}
       />
       {editButton}

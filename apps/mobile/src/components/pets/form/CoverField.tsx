@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { PetPicture } from '@/components/pets/PetPicture'
 import { PhotoPickerSheet } from '@/components/photos/PhotoPickerSheet'
 import { Icon, ListRow, PressableScale, Text } from '@/components/ui'
-import { usePhotoSource } from '@/hooks/use-photo-source'
+import { COVER_WIDTH, usePhotoSource } from '@/hooks/use-photo-source'
 import { petFormText } from '@/i18n/pet-form'
 import { generateId } from '@/lib/ids'
 import type { PetFormValues } from '@/lib/pets/form-values'
@@ -18,7 +18,7 @@ export function CoverField(): ReactNode {
   const { colors } = useAppTheme()
   const { value: cover, onChange } = useController({ control, name: 'cover' }).field
   const species = useWatch({ control, name: 'species' })
-  const savedSource = usePhotoSource(cover?.photoId ?? null, 1280)
+  const savedSource = usePhotoSource(cover?.photoId ?? null, COVER_WIDTH)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function removeCover(): void {
