@@ -21,7 +21,7 @@ export const outboxText = {
     hint: 'Opens the list of unsent changes',
   },
   title: 'Unsent changes',
-  explanation: 'Waiting changes are safe on this phone, and are sent as soon as they can be.',
+  explanation: 'These stay safe on this phone until they’re sent.',
   emptyTitle: 'Nothing left to send',
   emptyMessage: 'Changes that you make offline wait here.',
   statuses: {

@@ -4,7 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { WelcomeIllustration } from '@/components/auth/WelcomeIllustration'
@@ -22,10 +22,13 @@ const BENEFITS = [
   { icon: ShieldCheck, text: authText.benefits.privacy },
   { icon: Megaphone, text: authText.benefits.neighbours },
 ]
+// In a shorter window, the buttons would cut the list off.
+const MIN_HEIGHT_FOR_BENEFITS = 640
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { status } = useSessionState()
   const insets = useSafeAreaInsets()
+  const { height } = useWindowDimensions()
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
@@ -39,14 +42,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             {authText.tagline}
           </Text>
         </View>
-        <View style={layout.stack}>
-          {BENEFITS.map(({ icon, text }) => (
-            <View key={text} style={layout.row}>
-              <IconDisc icon={icon} size={32} />
-              <Text style={layout.fill}>{text}</Text>
-            </View>
-          ))}
-        </View>
+        {height >= MIN_HEIGHT_FOR_BENEFITS && (
+          <View style={[layout.stack, styles.benefits]}>
+            {BENEFITS.map(({ icon, text }) => (
+              <View key={text} style={layout.row}>
+                <IconDisc icon={icon} size={32} />
+                <Text style={layout.shrink}>{text}</Text>
+              </View>
+            ))}
+          </View>
+        )}
       </ScrollView>
       <View style={[layout.stack, styles.actions, { paddingBottom: insets.bottom + spacing.lg }]}>
         {status === 'expired' && (
@@ -80,6 +85,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  benefits: { alignSelf: 'center', maxWidth: '100%' },
   actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   secondaryAction: { flexGrow: 1, minWidth: '42%' },
 })

@@ -35,7 +35,7 @@ export function ProfileCard({ account }: { account: Schemas['AccountResponse'] }
       </View>
       <View style={layout.row}>
         <Icon icon={Mail} color="onSurfaceVariant" />
-        <Text variant="small" style={layout.fill}>
+        <Text variant="small" numberOfLines={2} style={layout.fill}>
           {account.email}
         </Text>
       </View>

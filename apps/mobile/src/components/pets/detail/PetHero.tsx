@@ -48,7 +48,13 @@ export function PetHeroSummary({ pet }: { pet: Pet }): ReactNode {
         {pet.name}
       </Text>
       <View style={layout.row}>
-        <Text variant="small" color={color} numberOfLines={2} style={layout.fill}>
+        <Text
+          variant="small"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={layout.fill}
+        >
           {joinDetails(pet.breed ?? formatSpecies(pet), formatAge(pet))}
         </Text>
         <PetStatusPill status={pet.status} />
