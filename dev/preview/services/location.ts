@@ -3,7 +3,7 @@ import type { PermissionStatus } from '@/services/permissions'
 
 const DEMO_COORDINATES = { lat: 53.8213, lng: -1.579 }
 
-/** Headingley in Leeds, where the demo data's lost pets are. */
+/** North Leeds, where the demo data's lost pets are. */
 const demoLocation: LocationService = {
   getPermission: () => Promise.resolve('granted'),
   requestPermission: () => Promise.resolve('granted'),
