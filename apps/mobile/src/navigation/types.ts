@@ -17,7 +17,7 @@ export type StackParamList = {
   Welcome: undefined
   SignIn: undefined
   RequestCode: { purpose: CodePurpose; email?: string }
-  VerifyCode: { email: string; password?: string }
+  VerifyCode: { email: string }
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   ReportLost: { petId: string }
   UnsentChanges: undefined

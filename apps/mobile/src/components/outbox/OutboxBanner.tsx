@@ -6,10 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-// TabHeader renders the banner, so importing the ui index here would be a cycle.
-import { Icon } from '@/components/ui/Icon'
-import { PressableScale } from '@/components/ui/PressableScale'
-import { Text } from '@/components/ui/Text'
+import { Icon, PressableScale, Text } from '@/components/ui'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { useIsOnline } from '@/hooks/use-connectivity'
 import { useOutboxState } from '@/hooks/use-outbox'
