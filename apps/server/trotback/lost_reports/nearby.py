@@ -15,12 +15,8 @@ from trotback.rows import ColumnValues, convert_rows_to_dicts
 
 # In a dense area a small circle already fills the page, so the rest is never read or sorted.
 SEARCH_STEPS_KM = (2, 10)
-
-
-def list_search_radii(query: NearbyQuery) -> list[float]:
-    start_km = query.cursor.distance_km if query.cursor else 0.0
-    radii = [start_km + step_km for step_km in SEARCH_STEPS_KM]
-    return [*(radius for radius in radii if radius < query.radius), float(query.radius)]
+# With fewer rows in one step, the next step's 25 times the area would not fill the page either.
+MIN_STEP_ROW_COUNT = 2
 
 
 def fetch_page_rows(
@@ -44,17 +40,28 @@ def fetch_page_rows(
     return convert_rows_to_dicts(fetch_rows(statement, parameters))
 
 
+def search_page_rows(query: NearbyQuery, viewer_id: str) -> list[ColumnValues]:
+    """Widen the search until it fills the page or reaches the viewer's radius."""
+    start_km = query.cursor.distance_km if query.cursor else 0.0
+    for step_km in SEARCH_STEPS_KM:
+        if start_km + step_km >= query.radius:
+            break
+        rows = fetch_page_rows(query, start_km + step_km, viewer_id)
+        if len(rows) > PAGE_SIZE:
+            return rows
+        if len(rows) < MIN_STEP_ROW_COUNT:
+            break
+    return fetch_page_rows(query, float(query.radius), viewer_id)
+
+
 def build_report_response(row: ColumnValues) -> NearbyReportResponse:
     photo_path = format_photo_path(row["public_code"]) if row["has_photo"] else None
     return NearbyReportResponse(**row, photo_path=photo_path)
 
 
 def list_nearby_reports(query: NearbyQuery, *, viewer_id: str) -> NearbyReportListResponse:
-    next_cursor = None
-    for search_radius_km in list_search_radii(query):
-        rows = fetch_page_rows(query, search_radius_km, viewer_id)
-        if len(rows) > PAGE_SIZE:
-            next_cursor = encode_cursor(NearbyCursor(**rows[PAGE_SIZE - 1]))
-            break
+    rows = search_page_rows(query, viewer_id)
+    has_next_page = len(rows) > PAGE_SIZE
+    next_cursor = encode_cursor(NearbyCursor(**rows[PAGE_SIZE - 1])) if has_next_page else None
     items = [build_report_response(row) for row in rows[:PAGE_SIZE]]
     return NearbyReportListResponse(items=items, next_cursor=next_cursor)
