@@ -6,7 +6,17 @@ from typing import Any, ClassVar
 
 import sqlalchemy
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, NullPool, Text, create_engine, func, select
+from sqlalchemy import (
+    URL,
+    DateTime,
+    MetaData,
+    NullPool,
+    Text,
+    bindparam,
+    create_engine,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase
@@ -27,6 +37,7 @@ AUTOCOMMIT_ENGINE_OPTIONS = ENGINE_OPTIONS | {
     "pool_pre_ping": False,
     "max_overflow": 0,
 }
+LOCK_STATEMENT = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 
 class Base(DeclarativeBase):
@@ -58,7 +69,7 @@ db = SQLAlchemy(session_options={"expire_on_commit": False})
 
 def acquire_transaction_lock(key: str) -> None:
     """Block until no other transaction holds `key`. Commit or rollback releases the lock."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    db.session.execute(LOCK_STATEMENT, {"key": key})
 
 
 def check_database_connection(url: URL) -> None:

@@ -5,7 +5,7 @@ from hashlib import sha256
 from uuid import UUID
 
 from itsdangerous import BadSignature, Signer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager, joinedload, undefer
 
 from trotback.database import acquire_transaction_lock, db
@@ -22,6 +22,9 @@ from trotback.public_profiles.service import build_photo_path
 from trotback.tokens import hash_token
 
 # Loads what find_thread_code reads together with the thread.
+PET_LOCK_STATEMENT = (
+    select(Pet.id).where(Pet.id == bindparam("pet_id")).with_for_update(read=True, key_share=True)
+)
 THREAD_PET_OPTIONS = (
     joinedload(Pet.tag),
     joinedload(Pet.lost_report),
@@ -52,8 +55,7 @@ def lock_pet_threads(pet_id: UUID, error_type: type[ApiError] = ThreadNotFoundEr
     Each writer takes this lock before any other. Raise `error_type` if the pet is deleted.
     """
     acquire_transaction_lock(f"threads:{pet_id}")
-    query = select(Pet.id).where(Pet.id == pet_id).with_for_update(read=True, key_share=True)
-    if db.session.scalar(query) is None:
+    if db.session.scalar(PET_LOCK_STATEMENT, {"pet_id": pet_id}) is None:
         raise error_type(f"Pet with id={pet_id} was deleted during the request")
 
 

@@ -4,13 +4,17 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from trotback.clock import get_current_time
 from trotback.database import acquire_transaction_lock, db
 from trotback.errors import ApiError
 from trotback.rate_limits.models import RateLimitEvent
 from trotback.tokens import compute_keyed_hash
+
+EVENT_COUNT_STATEMENT = select(func.count(), func.min(RateLimitEvent.expires_at)).where(
+    RateLimitEvent.key_hash == bindparam("key_hash"), RateLimitEvent.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -30,9 +34,7 @@ def check_rate_limit(limit: RateLimit, subject: str) -> None:
     acquire_transaction_lock(key_hash)
     now = get_current_time()
     event_count, first_expires_at = db.session.execute(
-        select(func.count(), func.min(RateLimitEvent.expires_at)).where(
-            RateLimitEvent.key_hash == key_hash, RateLimitEvent.expires_at > now
-        )
+        EVENT_COUNT_STATEMENT, {"key_hash": key_hash, "now": now}
     ).one()
     if event_count >= limit.max_count:
         raise limit.error_type(
@@ -43,12 +45,8 @@ def check_rate_limit(limit: RateLimit, subject: str) -> None:
 
 def count_remaining_events(limit: RateLimit, subject: str) -> int:
     """Return how many more events `limit` allows. Takes no lock, so the result is advisory."""
-    event_count = db.session.execute(
-        select(func.count()).where(
-            RateLimitEvent.key_hash == compute_keyed_hash(limit.name, subject),
-            RateLimitEvent.expires_at > get_current_time(),
-        )
-    ).scalar_one()
+    parameters = {"key_hash": compute_keyed_hash(limit.name, subject), "now": get_current_time()}
+    event_count, _ = db.session.execute(EVENT_COUNT_STATEMENT, parameters).one()
     return max(limit.max_count - event_count, 0)
 
 

@@ -4,11 +4,12 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from trotback.database import db
 
 CHANNEL_NAME = "trotback_events"
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
 
 
 class Event(BaseModel):
@@ -28,7 +29,7 @@ def get_session_room(session_id: UUID) -> str:
 
 
 def publish_event(event: Event) -> None:
-    db.session.execute(select(func.pg_notify(CHANNEL_NAME, event.model_dump_json())))
+    db.session.execute(NOTIFY_STATEMENT, {"payload": event.model_dump_json()})
 
 
 def publish_thread_change(thread_id: UUID, *, user_id: str) -> None:
