@@ -13,7 +13,7 @@ function enlargeText() {
     .filter(
       element =>
         !element.dataset.isEnlarged &&
-        !element.closest('[aria-hidden="true"]:not(:has(+ textarea))')
+        !element.closest('[aria-hidden="true"]:not(:has(+ textarea)), [role="img"]')
     )
     .map(element => ({ element, fontSize: parseFloat(getComputedStyle(element).fontSize) }))
   for (const { element, fontSize } of sizes) {
