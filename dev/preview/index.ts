@@ -3,6 +3,7 @@ import { createElement } from 'react'
 
 import { App } from '@/App'
 
+import './covered-screens.css'
 import { createBrowserServices } from './services'
 
 void createBrowserServices().then(services => {
