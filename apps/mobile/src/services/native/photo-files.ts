@@ -31,8 +31,11 @@ export const photoFiles: PhotoFileService = {
     if (file.exists) file.delete()
   },
   deleteUserPhotos: async userId => {
-    const directory = getUserDirectory(userId)
-    if (directory.exists) directory.delete()
+    // expo-image-picker copies each picked photo here, with its metadata.
+    const pickerDirectory = new Directory(Paths.cache, 'ImagePicker')
+    for (const directory of [getUserDirectory(userId), pickerDirectory]) {
+      if (directory.exists) directory.delete()
+    }
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()])
   },
 }

@@ -31,7 +31,11 @@ jest.mock('expo-file-system', () => {
       for (const uri of mockDisk.uris) if (uri.startsWith(this.uri)) mockDisk.uris.delete(uri)
     }
   }
-  return { Directory: FakePath, File: FakePath, Paths: { document: 'file:///documents' } }
+  return {
+    Directory: FakePath,
+    File: FakePath,
+    Paths: { cache: 'file:///cache', document: 'file:///documents' },
+  }
 })
 
 beforeEach(() => {
@@ -64,4 +68,12 @@ test('deleting one user’s photos keeps another’s', async () => {
   await photoFiles.deleteUserPhotos('user-1')
 
   expect([...mockDisk.uris]).toEqual([photoFiles.getPhotoUri('user-2', 'photo-2')])
+})
+
+test('deleting a user’s photos also deletes the picker’s copies', async () => {
+  mockDisk.uris.add('file:///cache/ImagePicker/original.heic')
+
+  await photoFiles.deleteUserPhotos('user-1')
+
+  expect([...mockDisk.uris]).toEqual([])
 })
