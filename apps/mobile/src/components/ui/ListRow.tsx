@@ -43,21 +43,23 @@ export function ListRow({
     >
       <View style={[layout.row, styles.row]}>
         {icon && <Icon icon={icon} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
-        <View style={layout.fill}>
-          <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'}>
-            {label}
-          </Text>
-          {description && (
+        <View style={styles.texts}>
+          <View style={layout.shrink}>
+            <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'}>
+              {label}
+            </Text>
+            {description && (
+              <Text variant="small" color="onSurfaceVariant">
+                {description}
+              </Text>
+            )}
+          </View>
+          {value && (
             <Text variant="small" color="onSurfaceVariant">
-              {description}
+              {value}
             </Text>
           )}
-        </View>
-        {value && (
-          <Text variant="small" color="onSurfaceVariant" align="right" style={styles.value}>
-            {value}
-          </Text>
-        )}
+        </View>{' '}
         {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : accessory}
       </View>
     </TouchableRipple>
@@ -66,5 +68,13 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  value: { maxWidth: '40%' },
+  // A value that does not fit beside the label moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 })
