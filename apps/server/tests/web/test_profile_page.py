@@ -1,6 +1,7 @@
 import re
 
 from tests.factories.pets import create_pet
+from tests.factories.photos import create_cover_photo, decode_response_image
 
 BROWSER_HEADERS = {"Accept": "text/html,*/*;q=0.8"}
 
@@ -34,3 +35,12 @@ def test_page_of_unknown_code_shows_only_inactive_notice(client):
 
     body_text = re.sub(r"<[^>]+>", "", response.text.partition("<body>")[2]).strip()
     assert (response.status_code, body_text) == (404, "This tag is no longer active")
+
+
+def test_cropped_cover_links_to_whole_photo(client):
+    pet = create_pet()
+    create_cover_photo(pet)
+
+    photo_path = re.search(r'href="(/public/[^"]+)"', client.get(f"/t/{pet.tag.code}").text)[1]
+
+    assert decode_response_image(client.get(photo_path)).size == (400, 300)

@@ -16,7 +16,7 @@
   padding: 10px 16px;
 }
 /* Makes room for the banner, so that Send stays on the first screen. */
-.lost-banner + img.cover {
+.lost-banner + a .cover {
   height: min(50vw, 320px);
 }
 .lost-description {

@@ -28,7 +28,9 @@
 </p>
 {% endif %}
 {% if profile.photo_path %}
-<img class="cover" src="{{ profile.photo_path }}?crop=banner" alt="{{ profile.name }}" fetchpriority="high">
+<a href="{{ profile.photo_path }}?w=1280" title="See the whole photo">
+  <img class="cover" src="{{ profile.photo_path }}?crop=banner" alt="{{ profile.name }}" fetchpriority="high">
+</a>
 {% else %}
 <div class="cover cover-placeholder">{{ render_icon(profile.species) }}</div>
 {% endif %}
