@@ -30,5 +30,5 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first render of a file transpiles React Native's lazily loaded modules.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 }
