@@ -31,4 +31,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first render of a file transpiles React Native's lazily loaded modules.
   testTimeout: 300_000,
+  // Each test file loads its own copy of React Native, which Node does not free.
+  workerIdleMemoryLimit: '400MB',
 }
