@@ -55,6 +55,11 @@ export default defineConfig(
           selector: "Literal[value='web'], Property[key.name='web']",
           message: 'Browser behaviour belongs in a service under dev/preview.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value!=/^\\s*\\n\\s*$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone cannot render a string, even a space, outside a Text component.',
+        },
       ],
     },
   },

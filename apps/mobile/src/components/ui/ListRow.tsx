@@ -59,7 +59,7 @@ export function ListRow({
               {value}
             </Text>
           )}
-        </View>{' '}
+        </View>
         {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : accessory}
       </View>
     </TouchableRipple>
