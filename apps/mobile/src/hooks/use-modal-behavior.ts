@@ -2,6 +2,8 @@ import { useEffect, useLayoutEffect, useRef } from 'react'
 import { BackHandler, Keyboard } from 'react-native'
 import { create } from 'zustand'
 
+import { hideToast } from '@/store/toast-store'
+
 const useOpenModalCount = create(() => 0)
 
 /** Android has no modal flag for screen readers, so the screens behind a modal hide themselves. */
@@ -9,7 +11,7 @@ export function useIsModalOpen(): boolean {
   return useOpenModalCount(count => count > 0)
 }
 
-/** For a mounted sheet or dialog: closes the keyboard, and handles Android's back button. */
+/** For a sheet or dialog: hides the keyboard and any toast, and handles Android's back button. */
 export function useModalBehavior(onClose: () => void, { isVisible = true } = {}): void {
   const onCloseRef = useRef(onClose)
   useEffect(() => {
@@ -19,6 +21,7 @@ export function useModalBehavior(onClose: () => void, { isVisible = true } = {})
   useLayoutEffect(() => {
     if (!isVisible) return
     Keyboard.dismiss()
+    hideToast()
     useOpenModalCount.setState(count => count + 1)
     return () => useOpenModalCount.setState(count => count - 1)
   }, [isVisible])
