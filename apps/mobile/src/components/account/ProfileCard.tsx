@@ -35,9 +35,9 @@ export function ProfileCard({ account }: { account: Schemas['AccountResponse'] }
       </View>
       <View style={layout.row}>
         <Icon icon={Mail} color="onSurfaceVariant" />
-        <Text variant="small" numberOfLines={2} style={layout.fill}>
-          {account.email}
-        </Text>
+        <View style={layout.fill}>
+          <Text variant="small">{account.email}</Text>
+        </View>
       </View>
       {isEditing && (
         <BottomSheet title={accountText.editDisplayName} onClose={() => setIsEditing(false)}>
